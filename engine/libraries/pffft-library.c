@@ -1,0 +1,1 @@
+#include <audioapi/libs/pffft/pffft.c>

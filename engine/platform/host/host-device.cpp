@@ -1,0 +1,7 @@
+#include "host-device.h"
+
+namespace truetake {
+
+void addHostDevice(Platform&, bool) {}
+
+}  // namespace truetake

@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addAnalysisCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addArchiveCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

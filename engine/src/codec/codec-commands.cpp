@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addCodecCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

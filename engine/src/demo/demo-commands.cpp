@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addDemoCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

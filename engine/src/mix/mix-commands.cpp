@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addMixCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

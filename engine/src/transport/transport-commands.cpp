@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addTransportCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake

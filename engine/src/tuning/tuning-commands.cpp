@@ -1,0 +1,7 @@
+#include "commands.h"
+
+namespace truetake {
+
+void addTuningCommands(CommandTable&, EngineContext&) {}
+
+}  // namespace truetake
