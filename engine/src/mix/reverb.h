@@ -1,0 +1,40 @@
+// The vocal reverb: allpass diffusers into a feedback delay network (Jot and Chaigne, 1991).
+#pragma once
+
+#include <vector>
+
+#include "dsp/biquad.h"
+#include "mix/delay-line.h"
+#include "mix/mix-block.h"
+
+namespace truetake {
+
+// By then the reverb has decayed by more than 80 dB.
+constexpr double kReverbTailMs = 2000;
+
+class Reverb {
+ public:
+  explicit Reverb(int sampleRate);
+
+  // Returns the reverberation alone, at its level for a reverb amount of 1.
+  StereoBlock processBlock(const StereoBlock& input);
+
+ private:
+  // A delay followed by a two-tap low-pass filter that sets its decay.
+  struct FeedbackLine {
+    DelayLine delay;
+    float currentGain;
+    float previousGain;
+    float previousSample = 0;
+
+    Float4 readDampedFrames();
+  };
+
+  Float4 diffuseFrames(Float4 frames);
+
+  Biquad highPass_;
+  std::vector<DelayLine> diffusers_;
+  std::vector<FeedbackLine> lines_;
+};
+
+}  // namespace truetake
