@@ -4,6 +4,7 @@
 #include <algorithm>
 #include <cmath>
 #include <cstddef>
+#include <span>
 
 #include "dsp/simd.h"
 
@@ -20,6 +21,31 @@ inline float computeDotProduct(const float* first, const float* second, size_t c
   float sum = sumLanes(lowSum + highSum);
   for (; index < count; ++index) sum += first[index] * second[index];
   return sum;
+}
+
+// Sets output[i] to the dot product of `taps` and the samples from i on: an FIR filter, or a
+// cross-correlation. Computing 4 × VectorCount outputs at a time keeps their sums in registers.
+template <size_t VectorCount = 8>
+void computeSlidingDotProducts(const float* samples, std::span<const float> taps, std::span<float> output) {
+  constexpr size_t kGroupSize = 4 * VectorCount;
+  if (output.size() < kGroupSize) {
+    for (size_t index = 0; index < output.size(); ++index) {
+      output[index] = computeDotProduct(samples + index, taps.data(), taps.size());
+    }
+    return;
+  }
+  for (size_t index = 0; index < output.size(); index += kGroupSize) {
+    // The last group overlaps the one before it.
+    const size_t start = std::min(index, output.size() - kGroupSize);
+    Float4 sums[VectorCount] = {};
+    for (size_t tap = 0; tap < taps.size(); ++tap) {
+      for (size_t vector = 0; vector < VectorCount; ++vector) {
+        sums[vector] += taps[tap] * loadFloat4(samples + start + tap + 4 * vector);
+      }
+    }
+    for (size_t vector = 0; vector < VectorCount; ++vector)
+      storeFloat4(&output[start + 4 * vector], sums[vector]);
+  }
 }
 
 inline float findPeakMagnitude(const float* samples, size_t count) {

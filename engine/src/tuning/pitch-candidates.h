@@ -1,0 +1,28 @@
+// Analysis, stage 1: the pitches that each frame could have.
+#pragma once
+
+#include <array>
+#include <vector>
+
+#include "codec/pcm-reader.h"
+#include "support/job.h"
+
+namespace truetake {
+
+constexpr size_t kMaxCandidateCount = 6;
+
+struct PitchCandidate {
+  float cents;
+  // About 1 for the fundamental of an exactly periodic frame, and about 0 for noise.
+  float score;
+};
+
+struct CandidateFrame {
+  float levelDb;
+  size_t candidateCount;
+  std::array<PitchCandidate, kMaxCandidateCount> candidates;
+};
+
+std::vector<CandidateFrame> findPitchCandidates(const PcmReader& take, int threadCount, const Job& job);
+
+}  // namespace truetake
