@@ -1,5 +1,7 @@
 #include "support/cache-files.h"
 
+#include <sys/stat.h>
+
 #include <algorithm>
 #include <filesystem>
 #include <vector>
@@ -10,10 +12,13 @@ namespace truetake {
 namespace fs = std::filesystem;
 
 std::string createCacheKey(const std::string& sourcePath, const std::string& qualifier) {
+  struct stat status;
+  if (stat(sourcePath.c_str(), &status) != 0) throw createSystemError(errno, "stat " + sourcePath);
   const auto modificationTime =
       static_cast<uint64_t>(fs::last_write_time(sourcePath).time_since_epoch().count());
-  const size_t nameHash = std::hash<std::string>()(qualifier + '\n' + sourcePath);
-  return joinText(std::hex, nameHash, '-', fs::file_size(sourcePath), '-', modificationTime);
+  const size_t nameHash =
+      std::hash<std::string>()(qualifier + '/' + fs::path(sourcePath).filename().string());
+  return joinText(std::hex, nameHash, '-', status.st_ino, '-', status.st_size, '-', modificationTime);
 }
 
 bool touchCacheFile(const std::string& path) {

@@ -6,7 +6,8 @@
 
 namespace truetake {
 
-// Returns a hexadecimal key that changes when the path, size or modification time of the file does.
+// Returns a key from the file's name, inode, size and modification time. It survives a move of the file's
+// directory, which every new song makes.
 std::string createCacheKey(const std::string& sourcePath, const std::string& qualifier = "");
 
 // Sets the modification time of a cache file to now. Returns false if the file does not exist.
