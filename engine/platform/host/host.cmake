@@ -7,3 +7,10 @@ set_target_properties(truetake_host PROPERTIES POSITION_INDEPENDENT_CODE ON CXX_
 
 # Only this platform plays and records through miniaudio.
 target_compile_definitions(truetake_libraries PUBLIC TRUETAKE_MINIAUDIO_DEVICE)
+
+# Lets the virtual device count the allocations and locks of an audio callback; see call-counters.cpp.
+if(CMAKE_SYSTEM_NAME STREQUAL "Linux")
+  target_compile_definitions(truetake_host PRIVATE TRUETAKE_COUNT_CALLS)
+  target_link_options(truetake_host INTERFACE
+    "LINKER:--wrap=malloc,--wrap=_Znwm,--wrap=_Znam,--wrap=pthread_mutex_lock")
+endif()

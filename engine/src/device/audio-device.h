@@ -7,6 +7,11 @@
 
 namespace truetake {
 
+constexpr int kOutputChannelCount = 2;
+// The longest callback, or burst of callbacks, that the core buffers for. It is iOS's maximum.
+constexpr int kMaxCallbackFrameCount = 4096;
+constexpr double kNsPerMs = 1e6;
+
 enum class RouteType { Speaker, Wired, Bluetooth, Other };
 
 struct AudioRoute {
@@ -47,6 +52,11 @@ class StreamCallback {
   virtual void renderOutput(float* frames, int frameCount, int64_t presentationTimeNs) = 0;
   // captureTimeNs is when the first of these mono frames reached the microphone.
   virtual void captureInput(const float* frames, int frameCount, int64_t captureTimeNs) = 0;
+
+  // Whether a callback of frameCount frames would now run without an underrun or an overflow. Only a
+  // device whose clock can wait has a use for these.
+  virtual bool canRenderOutput(int /*frameCount*/) const { return true; }
+  virtual bool canCaptureInput(int /*frameCount*/) const { return true; }
 };
 
 struct StreamRequest {
