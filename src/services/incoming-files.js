@@ -1,5 +1,5 @@
 // Audio files that another app opens with, or shares to, Truetake.
-import { TurboModuleRegistry } from 'react-native'
+import { DeviceEventEmitter, TurboModuleRegistry } from 'react-native'
 
 export const incomingFiles = {
   /**
@@ -9,7 +9,7 @@ export const incomingFiles = {
   addListener (listener) {
     const nativeModule = TurboModuleRegistry.getEnforcing('TruetakeIncomingFiles')
     const deliverFiles = () => nativeModule.takeFiles().forEach((file) => listener(file))
-    const subscription = nativeModule.onFileAdded(deliverFiles)
+    const subscription = DeviceEventEmitter.addListener('TruetakeIncomingFile', deliverFiles)
     // Deferred, because an event channel without a buffer drops what is emitted while it subscribes.
     const timer = setTimeout(deliverFiles, 0)
     return () => {
