@@ -31,7 +31,7 @@ class Value {
   Value(Bytes bytes);
 
   template <typename Number, typename = std::enable_if_t<std::is_arithmetic_v<Number>>>
-  Value(Number number) : Value(static_cast<double>(number)) {}
+  Value(Number number);
 
   bool isNull() const { return std::holds_alternative<std::monostate>(data_); }
 
@@ -49,5 +49,9 @@ struct Property {
   std::string name;
   Value value;
 };
+
+// Clang needs the complete Property to compile any constructor of Value.
+template <typename Number, typename>
+Value::Value(Number number) : Value(static_cast<double>(number)) {}
 
 }  // namespace truetake
