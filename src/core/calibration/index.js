@@ -1,0 +1,5 @@
+export * from './audio-route.js'
+export * from './estimate.js'
+export * from './sagas.js'
+export * from './selectors.js'
+export * from './slice.js'

@@ -1,0 +1,4 @@
+export * from './export-file.js'
+export * from './sagas.js'
+export * from './selectors.js'
+export * from './slice.js'

@@ -1,0 +1,37 @@
+// Recovers the takes that were being recorded when the app was killed.
+import { call, getContext, put, select } from 'redux-saga/effects'
+
+import { getPassPathPrefix, selectSong } from '#core/songs/index.js'
+import { selectAbsolutePath } from '#core/storage/index.js'
+import { addTake, createPassTake, createTake, discardEmptyTake, finishTake, getTakeReference } from '#core/takes/index.js'
+
+// A loop pass can start while JavaScript is stalled, so its file may have no take yet.
+function createTakeForFile (song, rawPath) {
+  const firstTake = song.takes.find((take) => rawPath.startsWith(getPassPathPrefix(take.rawPath)))
+  return firstTake ? createPassTake(firstTake, rawPath) : createTake({ songId: song.id, rawPath })
+}
+
+function * countRecoverableFrames (path) {
+  const audioEngine = yield getContext('audioEngine')
+  const fileSystem = yield getContext('fileSystem')
+  if (!(yield call(fileSystem.hasPath, path))) return 0
+  return (yield call(audioEngine.repairRecording, path)).frameCount
+}
+
+function * recoverTake (take) {
+  const fileSystem = yield getContext('fileSystem')
+  const path = yield select(selectAbsolutePath, take.rawPath)
+  const frameCount = yield call(countRecoverableFrames, path)
+  if (frameCount > 0) {
+    yield put(finishTake({ ...getTakeReference(take), frameCount, state: 'recovered' }))
+  } else {
+    yield call(fileSystem.removePath, path)
+    yield put(discardEmptyTake(getTakeReference(take)))
+  }
+}
+
+export function * recoverInterruptedTakes (song, unlistedRawPaths) {
+  for (const rawPath of unlistedRawPaths) yield put(addTake({ songId: song.id, take: createTakeForFile(song, rawPath) }))
+  const { takes } = yield select(selectSong, song.id)
+  for (const take of takes.filter(({ state }) => state === 'recording')) yield call(recoverTake, take)
+}

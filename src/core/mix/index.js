@@ -1,0 +1,5 @@
+export * from './balance.js'
+export * from './graph.js'
+export * from './sagas.js'
+export * from './selectors.js'
+export * from './slice.js'

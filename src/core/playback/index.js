@@ -1,0 +1,4 @@
+export * from './default-loop.js'
+export * from './sagas.js'
+export * from './selectors.js'
+export * from './slice.js'

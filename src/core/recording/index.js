@@ -1,0 +1,7 @@
+export * from './capture.js'
+export * from './input-monitor.js'
+export * from './microphone.js'
+export * from './new-takes.js'
+export * from './plan.js'
+export * from './sagas.js'
+export * from './slice.js'

@@ -1,0 +1,27 @@
+import { call, delay, put, race, take, takeEvery } from 'redux-saga/effects'
+
+import { describeError } from '#core/errors.js'
+import { waitForState } from '#core/support/effects.js'
+
+import { hideSnackbar, requestUndo, selectVisibleSnackbars, showSnackbar } from './slice.js'
+
+function * runSnackbar ({ payload: { id, durationMs, undoAction, expiryAction } }) {
+  // The time starts once the snackbar is on screen, so a queued one still gets all of it.
+  yield call(waitForState, (state) => selectVisibleSnackbars(state).some((snackbar) => snackbar.id === id))
+  const { undoRequest } = yield race({
+    undoRequest: take((action) => requestUndo.match(action) && action.payload === id),
+    timeout: delay(durationMs)
+  })
+  yield put(hideSnackbar(id))
+  const closingAction = undoRequest ? undoAction : expiryAction
+  if (closingAction) yield put(closingAction)
+}
+
+export function * showErrorSnackbar (error) {
+  const { title, advice } = describeError(error)
+  yield put(showSnackbar({ message: `${title}. ${advice}` }))
+}
+
+export function * watchSnackbars () {
+  yield takeEvery(showSnackbar.match, runSnackbar)
+}

@@ -1,0 +1,5 @@
+export * from './create-song.js'
+export * from './file-name-hints.js'
+export * from './paths.js'
+export * from './selectors.js'
+export * from './slice.js'

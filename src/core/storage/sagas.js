@@ -1,0 +1,38 @@
+// Autosave.
+import { call, delay, getContext, put, select, takeEvery } from 'redux-saga/effects'
+
+import { matchAppState } from '#core/app/index.js'
+import { selectCalibrations } from '#core/calibration/index.js'
+import { describeError } from '#core/errors.js'
+import { selectSongsById } from '#core/songs/index.js'
+import { waitForState } from '#core/support/effects.js'
+
+import { selectSaveError, setSaveError } from './slice.js'
+
+// Counted from the first unsaved change, so that an edit is on disk within 2 s even while more keep coming.
+const AUTOSAVE_DELAY_MS = 1000
+
+/** Writes whatever has changed. A failure is shown until a later save succeeds, and is not thrown. */
+export function * saveChanges () {
+  const songRepository = yield getContext('songRepository')
+  const calibrationRepository = yield getContext('calibrationRepository')
+  const songs = Object.values(yield select(selectSongsById))
+  const calibrations = yield select(selectCalibrations)
+  const outcomes = yield Promise.allSettled([...songs.map(songRepository.saveSong), calibrationRepository.saveCalibrations(calibrations)])
+  const failure = outcomes.find(({ status }) => status === 'rejected')
+  yield put(setSaveError(failure ? describeError(failure.reason) : null))
+}
+
+export function * watchAutosave () {
+  // Timers stop in the background, so a pending save cannot wait.
+  yield takeEvery(matchAppState('inactive', 'background'), saveChanges)
+  while (true) {
+    const songsById = yield select(selectSongsById)
+    const calibrations = yield select(selectCalibrations)
+    yield call(saveChanges)
+    yield call(waitForState, (state) =>
+      selectSongsById(state) !== songsById || selectCalibrations(state) !== calibrations || selectSaveError(state)
+    )
+    yield delay(AUTOSAVE_DELAY_MS)
+  }
+}

@@ -1,0 +1,33 @@
+// A crash-safe document. The phones offer no atomic replacement of a file, so writes alternate between
+// two slot files that hold a sequence number, and the newest valid one is read.
+import { z } from 'zod'
+
+import { createCodedError } from '#core/errors.js'
+
+import { parseDocument, serializeDocument } from './document.js'
+
+/** A revision is `{ sequence, content }`. Each write must use the sequence after that of the last successful one. */
+export function createSlotFiles (fileSystem, baseName, contentSchema) {
+  const revisionSchema = z.object({ sequence: z.int().min(0), content: contentSchema })
+  const slotNames = [`${baseName}-0.json`, `${baseName}-1.json`]
+
+  /** `fileNames` is the listing of `directory`. Throws NEWER_FORMAT or CORRUPT_DOCUMENT. */
+  async function readRevision (directory, fileNames) {
+    const presentNames = slotNames.filter((slotName) => fileNames.includes(slotName))
+    // A slot that was cut in the middle of a character cannot be decoded, which makes it one more invalid slot.
+    const texts = await Promise.all(presentNames.map((slotName) => fileSystem.readText(`${directory}/${slotName}`).catch(() => '')))
+    const results = texts.map((text) => parseDocument(text, revisionSchema))
+
+    const newerFormatResult = results.find(({ error }) => error?.code === 'NEWER_FORMAT')
+    if (newerFormatResult) throw newerFormatResult.error
+    const revisions = results.flatMap(({ fields }) => fields ?? [])
+    if (revisions.length === 0) throw createCodedError('CORRUPT_DOCUMENT', `${directory} has no valid ${baseName} file`)
+    return revisions.sort((first, second) => second.sequence - first.sequence)[0]
+  }
+
+  async function writeRevision (directory, revision) {
+    await fileSystem.writeText(`${directory}/${slotNames[revision.sequence % 2]}`, serializeDocument(revision, revisionSchema))
+  }
+
+  return { readRevision, writeRevision }
+}

@@ -1,0 +1,2 @@
+export * from './sagas.js'
+export * from './slice.js'

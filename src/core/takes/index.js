@@ -1,0 +1,7 @@
+export * from './arrangement.js'
+export * from './create-take.js'
+export * from './rows.js'
+export * from './sagas.js'
+export * from './selectors.js'
+export * from './slice.js'
+export * from './trim.js'

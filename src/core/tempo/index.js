@@ -1,0 +1,2 @@
+export * from './beat-grid.js'
+export * from './tap-tempo.js'
