@@ -1,0 +1,3 @@
+import { createNodeProject } from '../support/node-project.js'
+
+export default createNodeProject('phone')
