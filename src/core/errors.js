@@ -23,10 +23,10 @@ export function isCancellation (error) {
   return error.code === 'CANCELLED'
 }
 
-/** Returns `{ code, title, advice }`, which can be kept in the store and shown. */
+/** Returns `{ code, title, advice, message }`, which can be kept in the store. `message` is for developers. */
 export function describeError (error) {
   const code = error.code in ERROR_TEXTS ? error.code : 'INTERNAL'
   const { title, advice } = ERROR_TEXTS[code]
   // Only the platform knows why it has no codec.
-  return { code, title, advice: code === 'CODEC_UNAVAILABLE' ? `${advice} (${error.message})` : advice }
+  return { code, title, advice: code === 'CODEC_UNAVAILABLE' ? `${advice} (${error.message})` : advice, message: error.message }
 }
