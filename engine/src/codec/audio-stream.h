@@ -2,6 +2,7 @@
 #pragma once
 
 #include <cstddef>
+#include <cstdint>
 
 namespace truetake {
 
@@ -16,6 +17,8 @@ class AudioDecoder {
 
   // The format of the decoded frames. More than two channels are in WAV order (L R C LFE Ls Rs).
   virtual AudioFormat getFormat() const = 0;
+  // The length that the file declares, or 0 if it is unknown. It may be wrong, so it only scales progress.
+  virtual int64_t getEstimatedFrameCount() const { return 0; }
   // Returns the number of frames read, at most frameCapacity; 0 means the end of the stream.
   virtual size_t readFrames(float* frames, size_t frameCapacity) = 0;
 };

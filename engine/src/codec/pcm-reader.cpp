@@ -13,9 +13,11 @@ constexpr int64_t kReadBufferByteCount = 32 * 1024;
 
 }  // namespace
 
-PcmReader::PcmReader(const std::string& path) : file_(path, File::Mode::Read) {
+PcmReader::PcmReader(File file) : file_(std::move(file)) {
   const std::optional<WavLayout> layout = readWavLayout(file_);
-  if (!layout) throw EngineError(ErrorCode::DecodeFailed, path, " is not a 16-bit, 24-bit or float WAV");
+  if (!layout) {
+    throw EngineError(ErrorCode::DecodeFailed, file_.getPath(), " is not a 16-bit, 24-bit or float WAV");
+  }
   layout_ = *layout;
 }
 

@@ -9,7 +9,8 @@ namespace truetake {
 class PcmReader {
  public:
   // Throws DecodeFailed unless readWavLayout accepts the file. PcmCache opens every other format.
-  explicit PcmReader(const std::string& path);
+  explicit PcmReader(File file);
+  explicit PcmReader(const std::string& path) : PcmReader(File(path, File::Mode::Read)) {}
 
   AudioFormat getFormat() const { return layout_.format; }
   SampleFormat getSampleFormat() const { return layout_.sampleFormat; }

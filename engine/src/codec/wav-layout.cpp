@@ -1,7 +1,7 @@
 #include "codec/wav-layout.h"
 
-#include <algorithm>
 #include <bit>
+#include <cstddef>
 #include <cstring>
 
 namespace truetake {
@@ -15,6 +15,8 @@ constexpr uint16_t kExtensibleTag = 0xFFFE;
 // In an extensible format chunk, the sub-format GUID starts here with the real tag.
 constexpr int64_t kSubFormatOffset = 24;
 constexpr uint32_t kMaxSampleRate = 768000;
+// Real files have about ten chunks; a zero-filled one would otherwise be read 8 bytes at a time.
+constexpr int kMaxChunkCount = 1000;
 
 struct ChunkHeader {
   char id[4];
@@ -67,23 +69,26 @@ std::optional<WavLayout> readFormatChunk(const File& file, int64_t offset) {
 }  // namespace
 
 std::optional<WavLayout> readWavLayout(const File& file) {
-  char signature[12] = {};
-  file.readBytes(0, signature, sizeof signature);
-  if (!hasId(signature, "RIFF") || !hasId(signature + 8, "WAVE")) return std::nullopt;
+  CanonicalHeader fileHeader = {};
+  file.readBytes(0, &fileHeader, sizeof fileHeader);
+  if (!hasId(fileHeader.riffHeader.id, "RIFF") || !hasId(fileHeader.waveId, "WAVE")) return std::nullopt;
+  const int64_t fileByteCount = file.getByteCount();
+  const bool isFinished = fileHeader.riffHeader.byteCount == fileByteCount - int64_t{sizeof(ChunkHeader)};
 
   std::optional<WavLayout> layout;
-  int64_t offset = sizeof signature;
-  ChunkHeader header;
-  while (file.readBytes(offset, &header, sizeof header) == sizeof header) {
+  int64_t offset = offsetof(CanonicalHeader, formatHeader);
+  for (int chunkIndex = 0; chunkIndex < kMaxChunkCount; ++chunkIndex) {
+    ChunkHeader header;
+    if (file.readBytes(offset, &header, sizeof header) < sizeof header) break;
     offset += sizeof header;
     const int64_t declaredByteCount = header.byteCount;
     if (hasId(header.id, "fmt ")) layout = readFormatChunk(file, offset);
     if (hasId(header.id, "data") && layout) {
-      const int64_t presentByteCount = file.getByteCount() - offset;
-      const int64_t dataByteCount =
-          declaredByteCount == 0 ? presentByteCount : std::min(declaredByteCount, presentByteCount);
+      const int64_t presentByteCount = fileByteCount - offset;
+      layout->isComplete = declaredByteCount <= presentByteCount && (declaredByteCount > 0 || isFinished);
       layout->dataOffset = offset;
-      layout->frameCount = dataByteCount / layout->getBytesPerFrame();
+      layout->frameCount =
+          (layout->isComplete ? declaredByteCount : presentByteCount) / layout->getBytesPerFrame();
       return layout;
     }
     // Chunks are padded to an even size.

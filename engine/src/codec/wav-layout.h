@@ -18,6 +18,8 @@ struct WavLayout {
   SampleFormat sampleFormat = SampleFormat::Int16;
   int64_t dataOffset = kWavHeaderByteCount;
   int64_t frameCount = 0;
+  // False if frameCount comes from the size of the file and not from its header.
+  bool isComplete = true;
 
   int64_t getBytesPerFrame() const {
     return format.channelCount * static_cast<int64_t>(getBytesPerSample(sampleFormat));

@@ -1,0 +1,3 @@
+#include "miniz-library.h"
+
+#include <miniz.c>

@@ -1,0 +1,89 @@
+#include "ffmpeg-encoder.h"
+
+#include "ffmpeg-process.h"
+#include "support/engine-error.h"
+#include "support/file.h"
+
+namespace truetake {
+namespace {
+
+constexpr size_t kCopyBlockByteCount = 64 * 1024;
+
+std::vector<std::string> createCommandLine(AudioFormat format, int bitsPerSecond) {
+  const std::string sampleRate = joinText(format.sampleRate);
+  // With the sample rate as its time scale, the container declares the length to the frame.
+  return {"ffmpeg",
+          "-v",
+          "error",
+          "-xerror",
+          "-f",
+          "f32le",
+          "-ar",
+          sampleRate,
+          "-ac",
+          joinText(format.channelCount),
+          "-i",
+          "pipe:0",
+          "-c:a",
+          "aac",
+          "-b:a",
+          joinText(bitsPerSecond),
+          "-movie_timescale",
+          sampleRate,
+          "-f",
+          "ipod",
+          "-y",
+          "file:/dev/stdout"};
+}
+
+// ffmpeg writes to an unnamed file, which is then copied through File. So the virtual disk counts the
+// output, and an ffmpeg that outlives a killed engine leaves nothing behind.
+class FfmpegEncoder final : public AudioEncoder {
+ public:
+  FfmpegEncoder(const std::string& path, AudioFormat format, int bitsPerSecond)
+      : bytesPerFrame_(sizeof(float) * static_cast<size_t>(format.channelCount)),
+        encodedFile_(adoptStdioFile(std::tmpfile(), "tmpfile")),
+        process_(createCommandLine(format, bitsPerSecond),
+                 {.output = fileno(encodedFile_.get()), .error = FfmpegProcess::Streams::kSocket}),
+        outputFile_(path, File::Mode::Create) {}
+
+  void appendFrames(const float* frames, size_t frameCount) override {
+    if (!process_.writeBytes(frames, frameCount * bytesPerFrame_)) throwFailure(process_.readRemainingText());
+  }
+
+  void finishFile() override {
+    const std::string errorText = process_.readRemainingText();
+    if (process_.waitForExit() != 0 || isDiskFullError(errorText)) throwFailure(errorText);
+
+    std::rewind(encodedFile_.get());
+    std::vector<uint8_t> bytes(kCopyBlockByteCount);
+    while (const size_t byteCount = std::fread(bytes.data(), 1, bytes.size(), encodedFile_.get())) {
+      outputFile_.writeBytes(outputFile_.getByteCount(), bytes.data(), byteCount);
+    }
+    if (std::ferror(encodedFile_.get())) throw createSystemError(errno, "read the output of ffmpeg");
+  }
+
+ private:
+  static bool isDiskFullError(const std::string& errorText) {
+    return errorText.find("No space left on device") != std::string::npos;
+  }
+
+  [[noreturn]] static void throwFailure(const std::string& errorText) {
+    throw EngineError(isDiskFullError(errorText) ? ErrorCode::NoSpace : ErrorCode::IoFailed,
+                      "ffmpeg failed to encode: ", errorText);
+  }
+
+  size_t bytesPerFrame_;
+  StdioFile encodedFile_;
+  FfmpegProcess process_;
+  File outputFile_;
+};
+
+}  // namespace
+
+std::unique_ptr<AudioEncoder> createFfmpegEncoder(const std::string& path, AudioFormat format,
+                                                  int bitsPerSecond) {
+  return std::make_unique<FfmpegEncoder>(path, format, bitsPerSecond);
+}
+
+}  // namespace truetake
