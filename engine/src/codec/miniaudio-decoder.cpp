@@ -44,7 +44,7 @@ class MiniaudioDecoder final : public AudioDecoder {
   static ma_result readBytes(ma_decoder* decoder, void* bytes, size_t byteCount, size_t* readByteCount) {
     auto& self = *static_cast<MiniaudioDecoder*>(decoder->pUserData);
     *readByteCount =
-        self.readException_.runTransfer([&] { return self.file_.readBytes(self.offset_, bytes, byteCount); });
+        self.readException_.runCallback([&] { return self.file_.readBytes(self.offset_, bytes, byteCount); });
     self.offset_ += static_cast<int64_t>(*readByteCount);
     return *readByteCount > 0 ? MA_SUCCESS : MA_AT_END;
   }

@@ -8,14 +8,14 @@ namespace truetake {
 
 class DeferredException {
  public:
-  // Returns the byte count that transferBytes returns, or 0 if it throws.
+  // Returns the result of `callback`, or 0 or nullptr if it throws.
   template <typename Function>
-  size_t runTransfer(const Function& transferBytes) noexcept {
+  auto runCallback(const Function& callback) noexcept -> decltype(callback()) {
     try {
-      return transferBytes();
+      return callback();
     } catch (...) {
       if (!exception_) exception_ = std::current_exception();
-      return 0;
+      return {};
     }
   }
 
