@@ -11,7 +11,7 @@ import { watchImporter } from '#core/importer/index.js'
 import { launchApp } from '#core/launch/index.js'
 import { watchMix } from '#core/mix/index.js'
 import { watchPlayback } from '#core/playback/index.js'
-import { watchNewTakes, watchRecording } from '#core/recording/index.js'
+import { watchNewTakes, watchRecording, watchRecordingConditions } from '#core/recording/index.js'
 import { watchSharing } from '#core/sharing/index.js'
 import { watchSnackbars } from '#core/snackbar/index.js'
 import { watchAutosave } from '#core/storage/index.js'
@@ -20,7 +20,7 @@ import { watchTuning } from '#core/tuning/index.js'
 
 const WATCHERS = [
   watchSnackbars, watchAds, watchAutosave, watchBackup, watchCalibration, watchDeletion, watchExports, watchImporter,
-  watchMix, watchNewTakes, watchPlayback, watchRecording, watchSharing, watchStudio, watchTuning
+  watchMix, watchNewTakes, watchPlayback, watchRecording, watchRecordingConditions, watchSharing, watchStudio, watchTuning
 ]
 
 // An error in one saga leaves the others running, autosave above all. It restarts once the user has seen the error.

@@ -13,6 +13,7 @@ const slice = createSlice({
   selectors: {
     selectIsLoaded: (state) => state.isLoaded,
     selectIsAppActive: (state) => state.appState === 'active',
+    selectIsAppInBackground: (state) => state.appState === 'background',
     selectUnexpectedError: (state) => state.unexpectedError
   }
 })
@@ -22,7 +23,7 @@ export const openSystemScreen = createAction('app/openSystemScreen')
 
 export const appReducer = slice.reducer
 export const { finishLoading, changeAppState, reportUnexpectedError, dismissUnexpectedError } = slice.actions
-export const { selectIsLoaded, selectIsAppActive, selectUnexpectedError } = slice.selectors
+export const { selectIsLoaded, selectIsAppActive, selectIsAppInBackground, selectUnexpectedError } = slice.selectors
 
 /** Returns a saga pattern for a change to one of `appStates`. */
 export function matchAppState (...appStates) {

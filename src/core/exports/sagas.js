@@ -1,6 +1,6 @@
-import { call, getContext, put, select, takeEvery, takeLeading } from 'redux-saga/effects'
+import { call, getContext, put, race, select, takeEvery, takeLeading } from 'redux-saga/effects'
 
-import { describeError, isCancellation } from '#core/errors.js'
+import { createCodedError, describeError, isCancellation } from '#core/errors.js'
 import { selectMixGraph, selectSongLengthMs } from '#core/mix/index.js'
 import { pausePlayback } from '#core/playback/index.js'
 import { convertFramesToMs, getFileName, selectOpenSong, storeExportRecord } from '#core/songs/index.js'
@@ -9,13 +9,15 @@ import { awaitEngineCall, waitForState } from '#core/support/effects.js'
 import { createId } from '#core/support/ids.js'
 
 import { EXPORT_FORMATS, createExportFileName, estimateExportByteCount } from './export-file.js'
-import { selectExport, selectExportObstacle } from './selectors.js'
+import { selectExport, selectExportObstacle, selectIsRenderPending } from './selectors.js'
 import {
   beginExport, cancelExport, closeExportReport, failExport, finishExport, leaveExport, requestExport, resetExport, setExportProgress
 } from './slice.js'
 
 // The rest of the progress bar is the read-back.
 const RENDER_PROGRESS_SHARE = 0.9
+
+const WAIT_FOR_CANCELLATION = call(waitForState, (state) => selectExport(state).isCancelled)
 
 function createExportRecord (song, { format, content, path, measurements }) {
   const { sampleRate, channels, peakDbfs } = measurements
@@ -41,7 +43,6 @@ function * writeExport (state) {
   const song = selectOpenSong(state)
   const { format, content } = selectExport(state)
   const graph = selectMixGraph(state, content === 'vocal' ? 'tunedIfReady' : 'tuned')
-  const cancelEffect = call(waitForState, (currentState) => selectExport(currentState).isCancelled)
 
   const directory = yield call(emptyCacheDirectory, CACHE_DIRECTORIES.exports)
   yield call(requireFreeSpace, estimateExportByteCount({ format, sampleRate: graph.sampleRate, lengthMs: selectSongLengthMs(state) }))
@@ -49,14 +50,14 @@ function * writeExport (state) {
   const outputPath = `${directory}/.export.${format}`
   yield call(awaitEngineCall, audioEngine.exportMix({ graph, format, content, outputPath }), {
     createProgressAction: (fraction) => setExportProgress(fraction * RENDER_PROGRESS_SHARE),
-    cancelEffect
+    cancelEffect: WAIT_FOR_CANCELLATION
   })
   const path = `${directory}/${createExportFileName({ title: song.title, content, format })}`
   yield call(fileSystem.movePath, outputPath, path)
 
   const measurements = yield call(awaitEngineCall, audioEngine.readBack(path), {
     createProgressAction: (fraction) => setExportProgress(RENDER_PROGRESS_SHARE + fraction * (1 - RENDER_PROGRESS_SHARE)),
-    cancelEffect
+    cancelEffect: WAIT_FOR_CANCELLATION
   })
   return {
     record: createExportRecord(song, { format, content, path, measurements }),
@@ -65,13 +66,22 @@ function * writeExport (state) {
   }
 }
 
+// A full mix has no raw alternative to offer, so it waits for the tuning that the user has applied.
+function * waitForPendingRenders () {
+  const { isCancelled } = yield race({
+    isCancelled: WAIT_FOR_CANCELLATION,
+    isRendered: call(waitForState, (state) => !selectIsRenderPending(state))
+  })
+  if (isCancelled) throw createCodedError('CANCELLED', 'the export was cancelled before it began')
+}
+
 function * exportOpenSong () {
-  const state = yield select()
-  if (selectExportObstacle(state)) return
+  if (yield select(selectExportObstacle)) return
   yield put(pausePlayback())
   yield put(beginExport())
   try {
-    const report = yield call(writeExport, state)
+    if ((yield select(selectExport)).content === 'mix') yield call(waitForPendingRenders)
+    const report = yield call(writeExport, yield select())
     yield put(storeExportRecord({ songId: report.record.songId, record: report.record }))
     yield put(finishExport(report))
   } catch (error) {

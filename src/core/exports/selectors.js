@@ -16,3 +16,5 @@ export function selectExportObstacle (state) {
 export const selectUntunedTakes = createSelector([selectTakes, selectHeardSegments], (takes, segments) =>
   takes.filter((take) => take.tune.renderState !== 'ready' && segments.some((segment) => segment.take === take))
 )
+
+export const selectIsRenderPending = (state) => selectUntunedTakes(state).some(({ tune }) => tune.renderState === 'rendering')

@@ -22,19 +22,18 @@ function measureTakeLufs (take) {
   return call(measureLufs, take.rawPath, { startMs: take.trimStartMs, endMs: take.trimEndMs })
 }
 
-/** Returns null if no take has a measurable loudness. */
-function * measureBalancedLevels (song) {
-  const takes = listSoundingTakes(song)
-  const [beatLufs, ...takeLufsValues] = yield all([call(measureLufs, song.beat.filePath), ...takes.map(measureTakeLufs)])
+/** Returns null if none of `takes` has a measurable loudness. */
+function * measureBalancedLevels (beat, takes) {
+  const [beatLufs, ...takeLufsValues] = yield all([call(measureLufs, beat.filePath), ...takes.map(measureTakeLufs)])
   const takeLoudnesses = takes.map((take, index) => ({ takeId: take.id, lufs: takeLufsValues[index] })).filter(({ lufs }) => lufs !== null)
   return takeLoudnesses.length > 0 ? computeBalancedLevels(beatLufs, takeLoudnesses) : null
 }
 
-function * balanceFirstTake (song) {
-  const levels = yield call(measureBalancedLevels, song)
+function * balanceFirstTake (take, beat) {
+  const levels = yield call(measureBalancedLevels, beat, [take])
   // The user may have moved a slider while the measurement ran.
-  const currentSong = yield select(selectSong, song.id)
-  if (levels && !currentSong?.hasCustomLevels) yield put(applyLevels({ songId: song.id, levels }))
+  const song = yield select(selectSong, take.songId)
+  if (levels && !song?.hasCustomLevels) yield put(applyLevels({ songId: take.songId, levels }))
 }
 
 function * matchTake (take, referenceTake) {
@@ -44,23 +43,24 @@ function * matchTake (take, referenceTake) {
   yield put(applyLevels({ songId: take.songId, levels: { gainDbByTakeId: { [take.id]: gainDb } } }))
 }
 
-/** Balances the song around its first take, or matches a later take to the first. */
-export function * levelNewTake ({ songId, takeId }) {
-  const song = yield select(selectSong, songId)
-  const soundingTakes = listSoundingTakes(song)
-  const take = soundingTakes.find(({ id }) => id === takeId)
-  if (!take) return
-  if (take === soundingTakes[0]) yield call(balanceFirstTake, song)
-  else yield call(matchTake, take, soundingTakes[0])
+/** Balances the song around its first take, or matches a later take to the first. `take.hasSound` is still null. */
+export function * levelNewTake (take) {
+  const song = yield select(selectSong, take.songId)
+  const earlierTakes = listSoundingTakes(song)
+  // A layer has usually been turned down, so a lead is the better reference.
+  const referenceTake = earlierTakes.find(({ isLayer }) => !isLayer) ?? earlierTakes[0]
+  if (referenceTake) yield call(matchTake, take, referenceTake)
+  else yield call(balanceFirstTake, take, song.beat)
 }
 
 function * balanceOpenSong () {
   const song = yield select(selectOpenSong)
   try {
-    const levels = yield call(measureBalancedLevels, song)
+    const levels = yield call(measureBalancedLevels, song.beat, listSoundingTakes(song))
     if (levels) {
+      const previousLevels = getLevels(yield select(selectSong, song.id))
       yield put(applyLevels({ songId: song.id, levels }))
-      yield put(showSnackbar({ message: 'Levels balanced', undoAction: applyLevels({ songId: song.id, levels: getLevels(song) }) }))
+      yield put(showSnackbar({ message: 'Levels balanced', undoAction: applyLevels({ songId: song.id, levels: previousLevels }) }))
     } else {
       yield put(showSnackbar({ message: 'No take has a voice to balance yet' }))
     }

@@ -26,26 +26,34 @@ function selectChangedInputs (state, sentInputs) {
   return Object.keys(inputs).some((name) => inputs[name] !== sentInputs[name]) ? inputs : null
 }
 
-// Runs until it is cancelled or the engine fails. Changes that arrive while the engine is busy are sent together.
-function * drivePlayer () {
+// The engine loops only playback that reaches the loop's end from before it.
+function * enterLoop ({ startMs, endMs }) {
+  const { positionMs } = yield call(waitForEngineEvent, 'position')
+  if (positionMs >= endMs) yield put(seekPlayback(startMs))
+}
+
+// Runs until it is cancelled or the engine fails, and keeps `player.sentInputs` at what the engine has accepted.
+// Changes that arrive while the engine is busy are sent together.
+function * drivePlayer (player) {
   const audioEngine = yield getContext('audioEngine')
   yield put(seekPlayback(yield select(selectStartPositionMs)))
-  let sentInputs = yield select(selectPlayerInputs)
-  yield call(audioEngine.mixPlay, sentInputs.graph, { startMs: sentInputs.cue.positionMs, loop: sentInputs.loop })
+  let inputs = yield select(selectPlayerInputs)
+  yield call(audioEngine.mixPlay, inputs.graph, { startMs: inputs.cue.positionMs, loop: inputs.loop })
   while (true) {
-    const inputs = yield call(waitForState, selectChangedInputs, sentInputs)
+    player.sentInputs = inputs
+    inputs = yield call(waitForState, selectChangedInputs, player.sentInputs)
     yield call(audioEngine.updateMix, inputs.graph, { loop: inputs.loop })
-    if (inputs.cue !== sentInputs.cue) yield call(audioEngine.seekPlayback, inputs.cue.positionMs)
-    sentInputs = inputs
+    if (inputs.cue !== player.sentInputs.cue) yield call(audioEngine.seekPlayback, inputs.cue.positionMs)
+    else if (inputs.loop && inputs.loop !== player.sentInputs.loop) yield call(enterLoop, inputs.loop)
   }
 }
 
-function * playUntilStopped () {
+function * playUntilStopped (player) {
   try {
     const { playbackEnd } = yield race({
       playbackEnd: call(waitForEngineEvent, 'playbackEnd'),
       pause: call(waitForState, (state) => !selectIsPlaying(state)),
-      player: call(drivePlayer)
+      failure: call(drivePlayer, player)
     })
     if (playbackEnd?.reason === 'readFailed') throw createCodedError('IO_FAILED', 'the player could not read its audio')
     return playbackEnd?.reason ?? 'paused'
@@ -57,11 +65,14 @@ function * playUntilStopped () {
 
 function * runPlayback () {
   const audioEngine = yield getContext('audioEngine')
-  const reason = yield call(playUntilStopped)
+  const player = { sentInputs: null }
+  const reason = yield call(playUntilStopped, player)
   if (reason !== 'paused') yield put(endPlayback({ reason }))
-  const { positionMs } = yield call(audioEngine.pausePlayback)
-  const restPositionsMs = { ended: 0, failed: (yield select(selectCue)).positionMs }
-  yield put(settlePlayhead(restPositionsMs[reason] ?? positionMs))
+  const enginePosition = yield call(audioEngine.pausePlayback)
+  const cue = yield select(selectCue)
+  // The engine's position is out of date if the latest seek never reached it.
+  const { positionMs } = cue === player.sentInputs?.cue ? enginePosition : cue
+  yield put(settlePlayhead(reason === 'ended' ? 0 : positionMs))
 }
 
 function * pauseInBackground () {

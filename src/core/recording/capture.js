@@ -1,16 +1,19 @@
 // Runs one recording on the engine, from the saved take row to the finished takes. A loop makes one take for each pass.
-import { call, cancel, fork, getContext, join, put, race, select } from 'redux-saga/effects'
+import { all, call, cancel, fork, getContext, join, put, race, select } from 'redux-saga/effects'
 
+import { selectIsAppInBackground } from '#core/app/index.js'
 import { getFileName, getSongFilePath, selectSong } from '#core/songs/index.js'
 import { saveChanges, selectAbsolutePath } from '#core/storage/index.js'
 import { handleEngineEvents, waitForEngineEvent, waitForState } from '#core/support/effects.js'
 import {
-  activateWholeTake, addTake, createPassTake, discardEmptyTake, finishTake, getTakeReference, setTakeSettings
+  activateWholeTake, addTake, createPassTake, discardEmptyTake, finishTake, getTakeReference, selectTake, setTakeSettings
 } from '#core/takes/index.js'
 
 import { INITIAL_INPUT_STATUS, updateInputStatus } from './input-monitor.js'
 import { getPreRollCount } from './plan.js'
-import { selectRecording, selectStopReason, setInputProblem, setPreRollCount, setRecordingTakeId } from './slice.js'
+import {
+  selectRecording, selectStopReason, setInputProblem, setPreRollCount, setRecordingTakeId, stopRecordingForBackground
+} from './slice.js'
 
 function * followPreRoll (plan) {
   yield call(handleEngineEvents, 'position', function * ({ positionMs }) {
@@ -48,37 +51,54 @@ function * followPasses (takes) {
   })
 }
 
-function * chooseLastFullPass (takes, passes) {
-  const chosenTake = takes[passes.findLastIndex(({ frameCount }) => frameCount >= passes[0].frameCount)]
+function * chooseLastFullPass (takes) {
+  const state = yield select()
+  const passTakes = takes.flatMap((take) => selectTake(state, getTakeReference(take)) ?? [])
+  // Raising a pass in which nobody sang would put its silence over the others.
+  const chosenTake = passTakes.findLast((take) => take.frameCount >= passTakes[0].frameCount && take.hasSound !== false)
+  if (!chosenTake) return
   yield put(activateWholeTake(getTakeReference(chosenTake)))
   // Layers do not cover each other, so the other passes would all play at once.
-  for (const take of takes.filter((other) => other.isLayer && other !== chosenTake)) {
+  for (const take of passTakes.filter((other) => other.isLayer && other !== chosenTake)) {
     yield put(setTakeSettings({ ...getTakeReference(take), settings: { muted: true } }))
+  }
+}
+
+// The engine ends a running take by itself, but misses a departure that precedes `startRecording`.
+function * stopInBackground () {
+  yield call(waitForState, selectIsAppInBackground)
+  yield put(stopRecordingForBackground())
+}
+
+function * startCapture (take, options) {
+  const audioEngine = yield getContext('audioEngine')
+  const songRepository = yield getContext('songRepository')
+  yield call(beginPass, take)
+  try {
+    const song = yield select(selectSong, take.songId)
+    // The row is on disk before any audio is, so that a crash always leaves a take to recover.
+    yield call(songRepository.saveSong, song)
+    yield call(audioEngine.startRecording, yield select(selectAbsolutePath, take.rawPath), song.beat.sampleRate, options)
+  } catch (error) {
+    yield put(discardEmptyTake(getTakeReference(take)))
+    yield call(saveChanges)
+    throw error
   }
 }
 
 /** `options` are those of the engine's `startRecording`. Returns the result of its `stopRecording`. */
 export function * captureTake (firstTake, options) {
   const audioEngine = yield getContext('audioEngine')
-  const songRepository = yield getContext('songRepository')
   const takes = [firstTake]
   const endTask = yield fork(waitForEngineEvent, 'recordingEnd')
-  const listenerTasks = [yield fork(followPreRoll, options), yield fork(monitorInput), yield fork(followPasses, takes)]
-  let passes = []
-  try {
-    yield call(beginPass, firstTake)
-    const song = yield select(selectSong, firstTake.songId)
-    // The row is on disk before any audio is, so that a crash always leaves a take to recover.
-    yield call(songRepository.saveSong, song)
-    yield call(audioEngine.startRecording, yield select(selectAbsolutePath, firstTake.rawPath), song.beat.sampleRate, options)
-    yield race([join(endTask), call(waitForState, selectStopReason)])
-    const result = yield call(audioEngine.stopRecording)
-    passes = result.passes
-    return result
-  } finally {
-    yield cancel([endTask, ...listenerTasks])
-    yield call(endPass, takes.at(-1), passes[takes.length - 1]?.frameCount ?? 0)
-    if (passes.length > 1) yield call(chooseLastFullPass, takes, passes)
-    yield call(saveChanges)
-  }
+  const listenerTasks = yield all([fork(followPreRoll, options), fork(monitorInput), fork(followPasses, takes), fork(stopInBackground)])
+  yield call(startCapture, firstTake, options)
+  yield race([join(endTask), call(waitForState, selectStopReason)])
+  const result = yield call(audioEngine.stopRecording)
+  yield cancel([endTask, ...listenerTasks])
+
+  yield call(endPass, takes.at(-1), result.passes[takes.length - 1]?.frameCount ?? 0)
+  if (result.passes.length > 1) yield call(chooseLastFullPass, takes)
+  yield call(saveChanges)
+  return result
 }

@@ -12,9 +12,9 @@ const CLICK_DECAY_MS = 250
 function computeCaptureStartMs ({ loop, route, routeOffsetMs }, { playFromMs, clickTimesMs, recordPointMs }) {
   // The engine cuts passes from this point, so adding the offset makes each pass's effective start the loop's start.
   if (loop) return Math.max(playFromMs, loop.startMs + routeOffsetMs)
-  // Capturing the pre-roll keeps an early syllable, but the microphone hears a speaker's clicks.
-  const earliestMs = hasHeadphones(route) ? playFromMs : Math.min(clickTimesMs.at(-1) + CLICK_DECAY_MS, recordPointMs)
-  return Math.max(0, Math.round(earliestMs))
+  // Capturing the pre-roll keeps an early syllable, but the microphone hears a speaker's clicks, late by the route's delay.
+  const clicksEndMs = Math.min(clickTimesMs.at(-1) + CLICK_DECAY_MS, recordPointMs) + Math.max(0, routeOffsetMs)
+  return Math.max(0, Math.round(hasHeadphones(route) ? playFromMs : clicksEndMs))
 }
 
 /**

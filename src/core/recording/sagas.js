@@ -75,8 +75,12 @@ function * runRecording () {
   }
 }
 
+// Nothing else runs in this watcher, because an error in a sibling saga would cancel the take.
 export function * watchRecording () {
   yield takeLeading(requestRecording.match, runRecording)
+}
+
+export function * watchRecordingConditions () {
   yield takeEvery(openMicrophoneSettings.match, openSystemSettings)
   yield takeEvery(matchAppState('active'), recheckMicrophonePermission)
   yield takeEvery([openSong.match, finishRecording.match, removeTake.match, matchAppState('active')], refreshRecordableMs)

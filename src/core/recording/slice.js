@@ -33,6 +33,7 @@ const slice = createSlice({
     setInputProblem (state, { payload: inputProblem }) { state.inputProblem = inputProblem },
     stopRecording (state) { requestStop(state, 'stopped') },
     stopRecordingForBack (state) { requestStop(state, 'back') },
+    stopRecordingForBackground (state) { requestStop(state, 'background') },
     /** The payload is the notice to show, or null. */
     finishRecording: (state, { payload: notice }) => ({ ...state, ...IDLE_FIELDS, notice }),
     dismissRecordingNotice (state) { state.notice = null },
@@ -56,6 +57,6 @@ export const openMicrophoneSettings = createAction('recording/openMicrophoneSett
 export const recordingReducer = slice.reducer
 export const {
   prepareRecording, setRecordingTakeId, setPreRollCount, setInputProblem, stopRecording, stopRecordingForBack,
-  finishRecording, dismissRecordingNotice, setIsNextTakeLayer, setRecordableMs
+  stopRecordingForBackground, finishRecording, dismissRecordingNotice, setIsNextTakeLayer, setRecordableMs
 } = slice.actions
 export const { selectRecording, selectIsRecording, selectRecordingTakeId, selectStopReason } = slice.selectors

@@ -3,11 +3,13 @@ import { call, delay, put, race, take, takeEvery } from 'redux-saga/effects'
 import { describeError } from '#core/errors.js'
 import { waitForState } from '#core/support/effects.js'
 
-import { hideSnackbar, requestUndo, selectVisibleSnackbars, showSnackbar } from './slice.js'
+import { hideSnackbar, requestUndo, selectSnackbars, selectVisibleSnackbars, showSnackbar } from './slice.js'
 
 function * runSnackbar ({ payload: { id, durationMs, undoAction, expiryAction } }) {
+  const hasThisId = (snackbar) => snackbar.id === id
+  if (!(yield select(selectSnackbars)).some(hasThisId)) return
   // The time starts once the snackbar is on screen, so a queued one still gets all of it.
-  yield call(waitForState, (state) => selectVisibleSnackbars(state).some((snackbar) => snackbar.id === id))
+  yield call(waitForState, (state) => selectVisibleSnackbars(state).some(hasThisId))
   const { undoRequest } = yield race({
     undoRequest: take((action) => requestUndo.match(action) && action.payload === id),
     timeout: delay(durationMs)

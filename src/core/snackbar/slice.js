@@ -14,7 +14,11 @@ const slice = createSlice({
       prepare: ({ message, undoAction = null, expiryAction = null }) => ({
         payload: { id: nanoid(), message, undoAction, expiryAction, durationMs: undoAction ? UNDO_DURATION_MS : MESSAGE_DURATION_MS }
       }),
-      reducer (state, { payload: snackbar }) { state.push(snackbar) }
+      reducer (state, { payload: snackbar }) {
+        // One cause can fail the work on many takes, and its repeats would hold up an Undo behind them.
+        const isRepeat = !snackbar.undoAction && state.some(({ message }) => message === snackbar.message)
+        if (!isRepeat) state.push(snackbar)
+      }
     },
     hideSnackbar: (state, { payload: snackbarId }) => state.filter(({ id }) => id !== snackbarId)
   }
@@ -24,4 +28,5 @@ export const requestUndo = createAction('snackbar/requestUndo')
 
 export const snackbarReducer = slice.reducer
 export const { showSnackbar, hideSnackbar } = slice.actions
-export const selectVisibleSnackbars = createSelector([slice.selectSlice], (snackbars) => snackbars.slice(0, MAX_VISIBLE_COUNT))
+export const selectSnackbars = slice.selectSlice
+export const selectVisibleSnackbars = createSelector([selectSnackbars], (snackbars) => snackbars.slice(0, MAX_VISIBLE_COUNT))

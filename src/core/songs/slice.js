@@ -58,9 +58,10 @@ const slice = createSlice({
       Object.assign(song, songLevels)
       for (const take of song.takes) take.gainDb = gainDbByTakeId[take.id] ?? take.gainDb
     }),
+    /** The ends may come in either order, as a drag can run backwards. */
     setLoopRange: createSongEdit((song, { startMs, endMs }) => {
-      song.loopStartMs = Math.max(0, Math.round(startMs))
-      song.loopEndMs = Math.max(song.loopStartMs + MIN_LOOP_MS, Math.round(endMs))
+      song.loopStartMs = Math.round(Math.max(0, Math.min(startMs, endMs)))
+      song.loopEndMs = Math.round(Math.max(song.loopStartMs + MIN_LOOP_MS, startMs, endMs))
     }),
     setTempo: createSongEdit((song, { bpm }) => { Object.assign(song, snapFields({ bpm })) }),
     setLyrics: createSongEdit((song, { lyrics }) => { song.lyrics = lyrics.slice(0, MAX_LYRICS_LENGTH) }),

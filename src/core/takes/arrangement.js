@@ -1,6 +1,6 @@
 // Which take plays where. A range is { startMs, endMs } in song time.
 
-// A punch-in of the first or last line never starts or ends exactly where the verse did.
+// Two attempts at one line never start or end at exactly the same time.
 const EDGE_TOLERANCE_MS = 500
 
 const getLengthMs = ({ startMs, endMs }) => endMs - startMs
@@ -35,6 +35,10 @@ export function isTakeUsable (take) {
   return take.deletedAt === null && take.state !== 'recording' && !take.isMissing
 }
 
+function canCoverTake (upperTake, lowerTake) {
+  return !upperTake.isLayer && !lowerTake.isLayer && upperTake.stackOrder > lowerTake.stackOrder
+}
+
 /**
  * Returns the segments that are heard, `{ take, startMs, endMs }`, by start time. Among overlapping takes only
  * the one with the highest `stackOrder` is heard; a layer neither covers nor is covered.
@@ -42,7 +46,7 @@ export function isTakeUsable (take) {
 export function arrangeTakes (takes) {
   const unmutedTakes = takes.filter((take) => isTakeUsable(take) && !take.muted)
   const segments = unmutedTakes.flatMap((take) => {
-    const coveringTakes = unmutedTakes.filter((other) => !take.isLayer && !other.isLayer && other.stackOrder > take.stackOrder)
+    const coveringTakes = unmutedTakes.filter((other) => canCoverTake(other, take))
     const coveredRanges = [{ startMs: -Infinity, endMs: 0 }, ...coveringTakes.map(getTrimmedRange)]
     let heardRanges = [getTrimmedRange(take)]
     for (const coveredRange of coveredRanges) heardRanges = heardRanges.flatMap((range) => subtractRange(range, coveredRange))
@@ -55,27 +59,24 @@ function measureHeardMs (segments, take) {
   return segments.filter((segment) => segment.take.id === take.id).reduce((totalMs, segment) => totalMs + getLengthMs(segment), 0)
 }
 
-/**
- * The takes that stay on top when `take` is tapped: those inside it, under half its length and mostly heard.
- * A rejected attempt of which only an edge shows is not a punch-in.
- */
+/** The takes that stay on top when `take` is tapped: those that are heard over it, inside it and under half its length. */
 export function findPunchIns (takes, take) {
   const range = getTrimmedRange(take)
   const segments = arrangeTakes(takes)
-  return takes.filter((other) => {
+  return measureCoverage(segments, take).coveringTakes.filter((other) => {
     const otherRange = getTrimmedRange(other)
     const isInside = otherRange.startMs >= range.startMs - EDGE_TOLERANCE_MS && otherRange.endMs <= range.endMs + EDGE_TOLERANCE_MS
     const isShort = getLengthMs(otherRange) < getLengthMs(range) / 2
-    return !other.isLayer && isInside && isShort && measureHeardMs(segments, other) >= getLengthMs(otherRange) / 2
+    // A rejected attempt of which only an edge shows is not a punch-in.
+    const isHeard = measureHeardMs(segments, other) >= Math.min(EDGE_TOLERANCE_MS, getLengthMs(otherRange) / 2)
+    return isInside && isShort && isHeard
   })
 }
 
 /** Returns `{ coveringTakes, coveredMs }`: the takes that are heard in place of parts of `take`. */
 export function measureCoverage (segments, take) {
   const range = getTrimmedRange(take)
-  const coveringSegments = segments.filter((segment) =>
-    !take.isLayer && !segment.take.isLayer && segment.take.stackOrder > take.stackOrder && doRangesOverlap(segment, range)
-  )
+  const coveringSegments = segments.filter((segment) => canCoverTake(segment.take, take) && doRangesOverlap(segment, range))
   return {
     coveringTakes: [...new Set(coveringSegments.map((segment) => segment.take))],
     coveredMs: coveringSegments.reduce((totalMs, segment) => totalMs + getLengthMs(intersectRanges(segment, range)), 0)

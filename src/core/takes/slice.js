@@ -74,7 +74,8 @@ const slice = createSlice({
     })),
     /** `settings` holds any of `nudgeMs`, `gainDb`, `pan`, `muted` and `isLayer`. */
     setTakeSettings: createSongEdit(applyToTake((take, { settings }) => { Object.assign(take, snapFields(settings)) })),
-    trimTake: createSongEdit(applyToTake((take, trim) => { Object.assign(take, clampTrim(trim, take.durationMs)) })),
+    /** The payload holds `trimStartMs`, `trimEndMs` or both. */
+    trimTake: createSongEdit(applyToTake((take, trim) => { Object.assign(take, clampTrim({ ...take, ...trim }, take.durationMs)) })),
     acknowledgeRecoveredTakes: createSongUpdate((song) => {
       for (const take of song.takes.filter(({ state }) => state === 'recovered')) take.state = 'complete'
     }),

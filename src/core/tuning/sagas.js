@@ -67,6 +67,7 @@ export function * watchTuning () {
   while (true) {
     const take = yield call(waitForState, selectNextTakeToRender)
     const obsoletePaths = yield call(renderTake, take)
+    yield put(setRenderProgress(0))
     yield fork(discardFiles, obsoletePaths)
   }
 }

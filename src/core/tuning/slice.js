@@ -1,7 +1,7 @@
 // The render that is running, and why the last one failed.
 import { createSlice } from '@reduxjs/toolkit'
 
-import { failRender, finishRender } from './take-tune-slice.js'
+import { failRender } from './take-tune-slice.js'
 
 const slice = createSlice({
   name: 'tuning',
@@ -9,9 +9,7 @@ const slice = createSlice({
   reducers: {
     setRenderProgress (state, { payload: progress }) { state.progress = progress }
   },
-  extraReducers: (builder) => builder
-    .addCase(finishRender, (state) => { state.progress = 0 })
-    .addCase(failRender, (state, { payload }) => ({ progress: 0, lastError: payload.error })),
+  extraReducers: (builder) => builder.addCase(failRender, (state, { payload }) => { state.lastError = payload.error }),
   selectors: {
     selectRenderProgress: (state) => state.progress,
     selectLastRenderError: (state) => state.lastError

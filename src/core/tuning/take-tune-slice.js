@@ -22,7 +22,7 @@ const slice = createSlice({
     applyTune: createSongEdit(applyToTake((take, { settings }, song) => applySettings(song, [take], settings))),
     applyTuneToAllTakes: createSongEdit((song, { settings }) => applySettings(song, song.takes, settings)),
     retryFailedRenders: createSongUpdate((song) => {
-      for (const take of song.takes.filter(({ tune }) => tune.renderState === 'failed')) queueRender(take)
+      for (const take of song.takes.filter(isTakeUsable).filter(({ tune }) => tune.renderState === 'failed')) queueRender(take)
     }),
     finishRender: createSongUpdate(applyToTake((take, { tunedPath, pitchCurvePath }) => {
       Object.assign(take.tune, { tunedPath, pitchCurvePath, renderState: 'ready' })
