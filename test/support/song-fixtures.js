@@ -1,6 +1,6 @@
 // Songs and takes that pass the storage schema and have no files, for tests without a store or an engine.
 import { createSong } from '#core/songs/index.js'
-import { createTake } from '#core/takes/index.js'
+import { arrangeTakes, createTake } from '#core/takes/index.js'
 
 export const SONG_ID = '5b0c8f4e-7a1d-4c3b-9e2f-0d6a8b1c4e7f'
 
@@ -45,4 +45,9 @@ export function createSongFixture ({ id = SONG_ID, takes = [], beat = {}, ...fie
     lastTakeNumber: Math.max(0, ...takes.map(({ number }) => number)),
     ...fields
   }
+}
+
+/** Returns `[label, startMs, endMs]` for each segment that is heard. */
+export function listHeardRanges (takes) {
+  return arrangeTakes(takes).map(({ take, startMs, endMs }) => [take.label, startMs, endMs])
 }
