@@ -8,8 +8,8 @@
 namespace truetake {
 namespace {
 
-// Covers 16-bit rounding and the passband ripple of a meter's interpolation filter.
-constexpr double kCeilingMarginDb = 0.05;
+// Covers 16-bit rounding and the passband ripple of the detector's and a meter's interpolation filters.
+constexpr double kCeilingMarginDb = 0.1;
 // The time constant of the recovery: short enough that a kick does not lower the syllable after it.
 constexpr double kReleaseMs = 60;
 // Less than one 16-bit step. A smaller reduction ends, so that the gain returns to exactly 1.

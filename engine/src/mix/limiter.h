@@ -6,11 +6,9 @@
 
 namespace truetake {
 
-constexpr double kOutputCeilingDb = -1;
-
 class Limiter {
  public:
-  explicit Limiter(int sampleRate, double ceilingDb = kOutputCeilingDb);
+  Limiter(int sampleRate, double ceilingDb);
 
   // Takes a block and returns the previous one, limited.
   StereoBlock processBlock(const StereoBlock& input);

@@ -11,7 +11,8 @@ namespace truetake {
 namespace {
 
 constexpr int kMinSampleRate = 8000;
-constexpr int kMaxSampleRate = 192000;
+// Import resamples any beat above this rate. The limiter and the export size their windows for it.
+constexpr int kMaxSampleRate = 48000;
 constexpr double kMaxGainDb = 60;
 
 // The readers of one graph, by path.

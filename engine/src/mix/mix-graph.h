@@ -5,20 +5,14 @@
 #include <vector>
 
 #include "codec/pcm-cache.h"
+#include "dsp/frame-range.h"
 #include "support/argument.h"
 
 namespace truetake {
 
+constexpr double kOutputCeilingDb = -1;
 // Bounds every time argument, so that no frame arithmetic overflows. A song lasts at most 25 minutes.
 constexpr double kMaxSongPositionMs = 24 * 3600 * 1000;
-
-// From startFrame up to, but not including, endFrame.
-struct FrameRange {
-  int64_t startFrame = 0;
-  int64_t endFrame = 0;
-
-  int64_t getFrameCount() const { return endFrame - startFrame; }
-};
 
 // Part of a take. It is heard from fadeIn.startFrame to fadeOut.endFrame, which are song frames.
 struct MixSegment {
@@ -47,6 +41,8 @@ struct MixGraph {
   float reverbAmount = 0;
   // The vocal and its reverb are silent from this song frame on.
   int64_t vocalEndFrame = 0;
+  // The limiter's ceiling, in dBTP.
+  double ceilingDb = kOutputCeilingDb;
 };
 
 // Opens each path once, which decodes a compressed beat that is not in the cache. Throws InvalidArgument,

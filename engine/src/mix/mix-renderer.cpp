@@ -10,7 +10,7 @@ namespace truetake {
 MixRenderer::MixRenderer(MixGraph graph, int64_t startFrame, std::optional<FrameRange> loop)
     : cursor_{std::move(graph), {startFrame, loop}},
       reverb_(cursor_.graph.sampleRate),
-      limiter_(cursor_.graph.sampleRate) {
+      limiter_(cursor_.graph.sampleRate, cursor_.graph.ceilingDb) {
   // The first block only fills the limiter's look-ahead.
   renderNextBlock();
   renderNextBlock();

@@ -6,14 +6,25 @@ namespace truetake {
 namespace {
 
 constexpr size_t kLineCount = 16;
-constexpr std::array<double, kLineCount> kLineDelaysMs = {23.1, 26.3, 29.9, 33.7, 37.3, 41.9, 46.1, 50.9,
-                                                          56.3, 61.7, 67.9, 74.3, 81.1, 88.7, 97.1, 106.3};
+// The shortest is the pre-delay, which keeps words clear of their reverb. No two are in a simple ratio, and
+// their sum gives about one resonance per hertz, too dense for any one to ring.
+constexpr std::array<double, kLineCount> kLineDelaysMs = {23.1, 26.3, 29.9, 33.7, 37.3, 41.9, 45.1, 50.9,
+                                                          56.3, 61.7, 66.1, 73.3, 81.1, 88.7, 97.1, 106.3};
+// Spread each echo over the gap to the next, so that a consonant does not flutter.
 constexpr std::array kDiffuserDelaysMs = {2.1, 3.4, 5.5, 8.8};
 constexpr float kDiffuserFeedback = 0.6f;
+
+// The time to decay by 60 dB, at 0 Hz and at the Nyquist frequency.
 constexpr double kLowDecayMs = 1400;
 constexpr double kHighDecayMs = 250;
-constexpr double kHighPassHz = 160;
-constexpr float kOutputGain = 0.25f;
+
+// Passes 200 Hz to 6 kHz, so that neither plosives nor sibilants reverberate.
+constexpr BiquadDesign kSendFilter = {.frequencyHz = 1100, .quality = 0.18, .bandGain = 1};
+// Makes the reverb of a voice about 2 dB quieter than the voice.
+constexpr float kOutputGain = 0.75f;
+// Two rows of the Hadamard matrix. They are orthogonal, so the channels are uncorrelated.
+constexpr size_t kLeftRow = 5;
+constexpr size_t kRightRow = 10;
 
 using LineFrames = std::array<Float4, kLineCount>;
 
@@ -21,32 +32,42 @@ DelayLine createDelayLine(double delayMs, int sampleRate) {
   return DelayLine(static_cast<size_t>(convertMsToFrames(delayMs / 4, sampleRate)));
 }
 
-void applyHadamardMatrix(LineFrames& frames) {
-  for (size_t stride = 1; stride < kLineCount; stride *= 2) {
-    const LineFrames input = frames;
-    for (size_t pair = 0; pair < kLineCount / 2; ++pair) {
-      frames[pair] = input[2 * pair] + input[2 * pair + 1];
-      frames[pair + kLineCount / 2] = input[2 * pair] - input[2 * pair + 1];
-    }
+// Includes the factor that makes the Hadamard matrix lossless.
+float computeLineGain(double delayMs, double decayMs) {
+  return static_cast<float>(convertDbToGain(-60 * delayMs / decayMs) / std::sqrt(kLineCount));
+}
+
+LineFrames applyButterflies(const LineFrames& input) {
+  LineFrames output;
+  for (size_t pair = 0; pair < kLineCount / 2; ++pair) {
+    output[pair] = input[2 * pair] + input[2 * pair + 1];
+    output[pair + kLineCount / 2] = input[2 * pair] - input[2 * pair + 1];
   }
+  return output;
+}
+
+// Feeds every line into every other, in log2(kLineCount) stages.
+LineFrames applyHadamardMatrix(const LineFrames& input) {
+  return applyButterflies(applyButterflies(applyButterflies(applyButterflies(input))));
 }
 
 }  // namespace
 
-Reverb::Reverb(int sampleRate) : highPass_({.frequencyHz = kHighPassHz, .highGain = 1}, sampleRate) {
+Reverb::Reverb(int sampleRate) : sendFilter_(kSendFilter, sampleRate) {
   for (const double delayMs : kDiffuserDelaysMs) diffusers_.push_back(createDelayLine(delayMs, sampleRate));
   for (const double delayMs : kLineDelaysMs) {
-    const double lowGain = convertDbToGain(-60 * delayMs / kLowDecayMs) / 4;
-    const double highGain = convertDbToGain(-60 * delayMs / kHighDecayMs) / 4;
-    lines_.push_back({createDelayLine(delayMs, sampleRate), static_cast<float>((lowGain + highGain) / 2),
-                      static_cast<float>((lowGain - highGain) / 2)});
+    const float lowGain = computeLineGain(delayMs, kLowDecayMs);
+    const float highGain = computeLineGain(delayMs, kHighDecayMs);
+    lines_.push_back({.delay = createDelayLine(delayMs, sampleRate),
+                      .currentGain = (lowGain + highGain) / 2,
+                      .previousGain = (lowGain - highGain) / 2});
   }
 }
 
 Float4 Reverb::FeedbackLine::readDampedFrames() {
   const Float4 current = delay.readFrames();
-  const Float4 previous = {previousSample, current[0], current[1], current[2]};
-  previousSample = current[3];
+  const Float4 previous = {previousFrames[3], current[0], current[1], current[2]};
+  previousFrames = current;
   return currentGain * current + previousGain * previous;
 }
 
@@ -64,17 +85,17 @@ StereoBlock Reverb::processBlock(const StereoBlock& input) {
   MonoBlock send;
   for (size_t index = 0; index < kMixBlockFrameCount; ++index)
     send[index] = 0.5f * (input[0][index] + input[1][index]);
-  highPass_.filterSamples(send.data(), send.size());
+  sendFilter_.filterSamples(send.data(), send.size());
 
   StereoBlock output;
   for (size_t index = 0; index < kMixBlockFrameCount; index += 4) {
     const Float4 diffused = diffuseFrames(loadFloat4(&send[index]));
-    LineFrames frames;
-    for (size_t line = 0; line < kLineCount; ++line) frames[line] = lines_[line].readDampedFrames();
-    applyHadamardMatrix(frames);
-    storeFloat4(&output[0][index], kOutputGain * frames[5]);
-    storeFloat4(&output[1][index], kOutputGain * frames[10]);
-    for (size_t line = 0; line < kLineCount; ++line) lines_[line].delay.writeFrames(frames[line] + diffused);
+    LineFrames damped;
+    for (size_t line = 0; line < kLineCount; ++line) damped[line] = lines_[line].readDampedFrames();
+    const LineFrames mixed = applyHadamardMatrix(damped);
+    for (size_t line = 0; line < kLineCount; ++line) lines_[line].delay.writeFrames(mixed[line] + diffused);
+    storeFloat4(&output[0][index], kOutputGain * mixed[kLeftRow]);
+    storeFloat4(&output[1][index], kOutputGain * mixed[kRightRow]);
   }
   return output;
 }

@@ -25,14 +25,14 @@ class Reverb {
     DelayLine delay;
     float currentGain;
     float previousGain;
-    float previousSample = 0;
+    Float4 previousFrames = {};
 
     Float4 readDampedFrames();
   };
 
   Float4 diffuseFrames(Float4 frames);
 
-  Biquad highPass_;
+  Biquad sendFilter_;
   std::vector<DelayLine> diffusers_;
   std::vector<FeedbackLine> lines_;
 };
