@@ -1,4 +1,4 @@
-import { call, delay, put, race, take, takeEvery } from 'redux-saga/effects'
+import { call, delay, put, race, select, take, takeEvery } from 'redux-saga/effects'
 
 import { describeError } from '#core/errors.js'
 import { waitForState } from '#core/support/effects.js'
