@@ -88,26 +88,16 @@ void HostAudioDevice::injectInterruption(InterruptionReason reason) {
 
 void HostAudioDevice::injectGap(StreamDirection direction, double durationMs) {
   const std::lock_guard lock(mutex_);
-  if (CallbackScheduler* scheduler = getScheduler(direction)) scheduler->injectGap(durationMs);
+  if (virtualStreams_) virtualStreams_->injectGap(direction, durationMs);
 }
 
 Value HostAudioDevice::describeStatus() {
   const std::lock_guard lock(mutex_);
-  const auto describeCallbacks = [this](StreamDirection direction) {
-    const CallbackScheduler* scheduler = getScheduler(direction);
-    return scheduler ? scheduler->describeStatistics() : Value();
-  };
-  return Value::Object{
-      {"isOutputOpen", openRates_.outputSampleRate > 0},
-      {"isInputOpen", openRates_.inputSampleRate > 0},
-      {"usesSoundCard", soundCard_ != nullptr},
-      {"clockMs", virtualStreams_ ? Value(virtualStreams_->getClock().getTimeMs()) : Value()},
-      {"outputCallbacks", describeCallbacks(StreamDirection::Output)},
-      {"inputCallbacks", describeCallbacks(StreamDirection::Input)}};
-}
-
-CallbackScheduler* HostAudioDevice::getScheduler(StreamDirection direction) {
-  return virtualStreams_ ? virtualStreams_->getScheduler(direction) : nullptr;
+  Value::Object status = {{"isOutputOpen", openRates_.outputSampleRate > 0},
+                          {"isInputOpen", openRates_.inputSampleRate > 0},
+                          {"usesSoundCard", soundCard_ != nullptr}};
+  if (virtualStreams_) virtualStreams_->addStatusFields(status);
+  return status;
 }
 
 }  // namespace truetake

@@ -32,8 +32,6 @@ class HostAudioDevice final : public AudioDevice {
   Value describeStatus();
 
  private:
-  CallbackScheduler* getScheduler(StreamDirection direction);
-
   std::mutex mutex_;
   const std::unique_ptr<SoundCard> soundCard_;
   DeviceListener* listener_ = nullptr;

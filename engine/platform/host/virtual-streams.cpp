@@ -35,8 +35,16 @@ VirtualStreams::~VirtualStreams() {
   for (std::thread& thread : threads_) thread.join();
 }
 
-CallbackScheduler* VirtualStreams::getScheduler(StreamDirection direction) {
-  return direction == StreamDirection::Output ? outputScheduler_.get() : inputScheduler_.get();
+void VirtualStreams::injectGap(StreamDirection direction, double durationMs) {
+  const auto& scheduler = direction == StreamDirection::Output ? outputScheduler_ : inputScheduler_;
+  if (scheduler) scheduler->injectGap(durationMs);
+}
+
+void VirtualStreams::addStatusFields(Value::Object& status) const {
+  status.push_back({"startUptimeMs", static_cast<double>(clock_.convertToUptimeNs(0)) / kNsPerMs});
+  status.push_back({"clockMs", clock_.getTimeMs()});
+  if (outputScheduler_) status.push_back({"outputCallbacks", outputScheduler_->describeStatistics()});
+  if (inputScheduler_) status.push_back({"inputCallbacks", inputScheduler_->describeStatistics()});
 }
 
 void VirtualStreams::runOutput() {

@@ -16,8 +16,8 @@ class VirtualStreams {
   ~VirtualStreams();
 
   VirtualClock& getClock() { return clock_; }
-  // Returns null if that stream does not run.
-  CallbackScheduler* getScheduler(StreamDirection direction);
+  void injectGap(StreamDirection direction, double durationMs);
+  void addStatusFields(Value::Object& status) const;
 
  private:
   void runOutput();

@@ -27,12 +27,14 @@ void throwIfFileHasAudio(const std::string& path) {
 
 WavLayout repairTakeFile(const std::string& path) {
   const File file(path, File::Mode::Update);
+  const int64_t byteCount = file.getByteCount();
+  if (byteCount < kWavHeaderByteCount) return {};
   std::optional<WavLayout> layout = readWavLayout(file);
   if (!layout) throw EngineError(ErrorCode::DecodeFailed, path, " has no WAV header");
 
-  layout->frameCount = (file.getByteCount() - layout->dataOffset) / layout->getBytesPerFrame();
+  layout->frameCount = (byteCount - layout->dataOffset) / layout->getBytesPerFrame();
   const int64_t endOffset = layout->dataOffset + layout->frameCount * layout->getBytesPerFrame();
-  file.setByteCount(endOffset);
+  if (endOffset < byteCount) file.setByteCount(endOffset);
   writeChunkSize(file, kRiffBodyOffset, endOffset);
   writeChunkSize(file, layout->dataOffset, endOffset);
   return *layout;

@@ -15,7 +15,11 @@ constexpr std::chrono::milliseconds kSyncInterval(500);
 
 // A new file survives a power failure only once its directory is on storage too.
 void syncParentDirectory(const std::string& path) {
-  File(std::filesystem::path(path).parent_path(), File::Mode::Read).syncToStorage();
+  try {
+    File(std::filesystem::path(path).parent_path(), File::Mode::Read).syncToStorage();
+  } catch (const EngineError&) {
+    // Some file systems cannot sync a directory, which is no reason to end a take.
+  }
 }
 
 }  // namespace
@@ -62,8 +66,9 @@ std::vector<RecordedPass> TakeWriter::finishTake() {
 void TakeWriter::writeFrames(int passNumber, const std::vector<float>& frames) {
   if (passNumber > std::ssize(passes_)) {
     closePass();
+    const int64_t previousFrameCount = passes_.back().frameCount;
     openPass(passNumber);
-    emitEvent_("recordingPass", Value::Object{{"passNumber", passNumber}, {"path", passes_.back().path}});
+    emitEvent_("recordingPass", Value::Object{{"passNumber", passNumber}, {"path", passes_.back().path}, {"previousFrameCount", previousFrameCount}});
   }
   openFile_->appendFrames(frames.data(), frames.size());
   if (std::chrono::steady_clock::now() - lastSyncTime_ >= kSyncInterval && !isSyncing_) requestSync();
@@ -79,6 +84,7 @@ void TakeWriter::openPass(int passNumber) {
     throw;
   }
   passes_.push_back({path});
+  syncQueue_->enqueueTask([path] { syncParentDirectory(path); });
 }
 
 void TakeWriter::closePass() {
@@ -98,10 +104,9 @@ void TakeWriter::closePass() {
 void TakeWriter::requestSync() {
   isSyncing_ = true;
   lastSyncTime_ = std::chrono::steady_clock::now();
-  syncQueue_->enqueueTask([this, file = openFile_, path = passes_.back().path] {
-    try {
-      file->syncToStorage();
-      syncParentDirectory(path);
+  syncQueue_->enqueueTask([this, file = openFile_] {
+ try {
+ file->syncToStorage();
     } catch (const std::exception&) {
       recordFailure();
     }
