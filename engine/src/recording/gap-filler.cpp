@@ -18,7 +18,8 @@ constexpr size_t kConfirmationRecordCount = 4;
 }  // namespace
 
 void GapFiller::readFrames(std::vector<float>& frames) {
-  while (const auto record = input_.readRecord()) {
+  while (auto record = input_.readRecord()) {
+    record->startFrame += lostFrameCount_;
     heldRecords_.push_back(*record);
     if (isLate(*record)) {
       if (!isGapConfirmed()) continue;
@@ -39,9 +40,9 @@ bool GapFiller::isLate(const CallbackRecord& record) const {
 }
 
 bool GapFiller::isGapConfirmed() const {
-  const int64_t heldFrameCount = heldRecords_.back().getEndFrame() - heldRecords_.front().startFrame;
-  return heldRecords_.size() >= kConfirmationRecordCount &&
-         convertFramesToMs(heldFrameCount, input_.getSampleRate()) >= kConfirmationMs;
+  // Measured in time and not in frames, because a delayed device catches up in a burst of late callbacks.
+  const double heldMs = static_cast<double>(heldRecords_.back().timeNs - heldRecords_.front().timeNs) / kNsPerMs;
+  return heldRecords_.size() >= kConfirmationRecordCount && heldMs >= kConfirmationMs;
 }
 
 void GapFiller::insertGap(std::vector<float>& frames) {
@@ -50,13 +51,15 @@ void GapFiller::insertGap(std::vector<float>& frames) {
   const double gapMs = computeMedian(latenessesMs);
   // Records that were late by jitter alone precede the gap.
   for (size_t index = 0; latenessesMs[index] < gapMs / 2; ++index) releaseOldestRecord(frames);
-  lostFrameCount_ += convertMsToFrames(gapMs, input_.getSampleRate());
+  
+  const int64_t gapFrameCount = convertMsToFrames(gapMs, input_.getSampleRate());
+  for (CallbackRecord& record : heldRecords_) record.startFrame += gapFrameCount;
+  lostFrameCount_ += gapFrameCount;
 }
 
 void GapFiller::releaseOldestRecord(std::vector<float>& frames) {
-  CallbackRecord record = heldRecords_.front();
+  const CallbackRecord record = heldRecords_.front();
   heldRecords_.pop_front();
-  record.startFrame += lostFrameCount_;
   clock_.addRecord(record);
 
   // Any frames between the previous record and this one stay zero.

@@ -68,7 +68,9 @@ void TakeWriter::writeFrames(int passNumber, const std::vector<float>& frames) {
     closePass();
     const int64_t previousFrameCount = passes_.back().frameCount;
     openPass(passNumber);
-    emitEvent_("recordingPass", Value::Object{{"passNumber", passNumber}, {"path", passes_.back().path}, {"previousFrameCount", previousFrameCount}});
+    emitEvent_("recordingPass", Value::Object{{"passNumber", passNumber},
+                                              {"path", passes_.back().path},
+                                              {"previousFrameCount", previousFrameCount}});
   }
   openFile_->appendFrames(frames.data(), frames.size());
   if (std::chrono::steady_clock::now() - lastSyncTime_ >= kSyncInterval && !isSyncing_) requestSync();
@@ -105,8 +107,8 @@ void TakeWriter::requestSync() {
   isSyncing_ = true;
   lastSyncTime_ = std::chrono::steady_clock::now();
   syncQueue_->enqueueTask([this, file = openFile_] {
- try {
- file->syncToStorage();
+    try {
+      file->syncToStorage();
     } catch (const std::exception&) {
       recordFailure();
     }
