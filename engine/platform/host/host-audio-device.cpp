@@ -91,7 +91,7 @@ void HostAudioDevice::injectGap(StreamDirection direction, double durationMs) {
   if (virtualStreams_) virtualStreams_->injectGap(direction, durationMs);
 }
 
-Value HostAudioDevice::describeStatus() {
+Value::Object HostAudioDevice::describeStatus() {
   const std::lock_guard lock(mutex_);
   Value::Object status = {{"isOutputOpen", openRates_.outputSampleRate > 0},
                           {"isInputOpen", openRates_.inputSampleRate > 0},

@@ -29,7 +29,7 @@ class HostAudioDevice final : public AudioDevice {
   void injectInterruption(InterruptionReason reason);
   // Does nothing unless that stream is virtual and running.
   void injectGap(StreamDirection direction, double durationMs);
-  Value describeStatus();
+  Value::Object describeStatus();
 
  private:
   std::mutex mutex_;

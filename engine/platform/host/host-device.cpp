@@ -57,7 +57,11 @@ class DeviceControls {
     }
   }
 
-  Value describeStatus() { return device_.describeStatus(); }
+  Value describeStatus() {
+    Value::Object status = device_.describeStatus();
+    status.push_back({"writableByteCount", disk_.getWritableByteCount()});
+    return status;
+  }
 
  private:
   void stallCallbacks() {

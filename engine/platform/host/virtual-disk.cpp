@@ -39,6 +39,11 @@ void VirtualDisk::setWritableByteCount(int64_t byteCount) {
   activateDisk();
 }
 
+int64_t VirtualDisk::getWritableByteCount() const {
+  const std::lock_guard lock(diskMutex);
+  return writableByteCount_;
+}
+
 void VirtualDisk::stallWrites(std::chrono::milliseconds duration) {
   const std::lock_guard lock(diskMutex);
   stallEndTime_ = std::chrono::steady_clock::now() + duration;

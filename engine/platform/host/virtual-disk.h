@@ -23,6 +23,7 @@ class VirtualDisk {
 
   // Only bytes that make a file longer count, so a header can be rewritten on a full disk.
   void setWritableByteCount(int64_t byteCount);
+  int64_t getWritableByteCount() const;
   void stallWrites(std::chrono::milliseconds duration);
 
  private:

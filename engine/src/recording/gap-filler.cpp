@@ -41,7 +41,8 @@ bool GapFiller::isLate(const CallbackRecord& record) const {
 
 bool GapFiller::isGapConfirmed() const {
   // Measured in time and not in frames, because a delayed device catches up in a burst of late callbacks.
-  const double heldMs = static_cast<double>(heldRecords_.back().timeNs - heldRecords_.front().timeNs) / kNsPerMs;
+  const double heldMs =
+      static_cast<double>(heldRecords_.back().timeNs - heldRecords_.front().timeNs) / kNsPerMs;
   return heldRecords_.size() >= kConfirmationRecordCount && heldMs >= kConfirmationMs;
 }
 
@@ -51,7 +52,7 @@ void GapFiller::insertGap(std::vector<float>& frames) {
   const double gapMs = computeMedian(latenessesMs);
   // Records that were late by jitter alone precede the gap.
   for (size_t index = 0; latenessesMs[index] < gapMs / 2; ++index) releaseOldestRecord(frames);
-  
+
   const int64_t gapFrameCount = convertMsToFrames(gapMs, input_.getSampleRate());
   for (CallbackRecord& record : heldRecords_) record.startFrame += gapFrameCount;
   lostFrameCount_ += gapFrameCount;
