@@ -3,8 +3,8 @@
 #include <algorithm>
 
 #include "analysis/spectral-flux.h"
+#include "dsp/low-band-reader.h"
 #include "support/parallel.h"
-#include "tuning/low-band-reader.h"
 
 namespace truetake {
 namespace {

@@ -3,7 +3,7 @@
 
 #include <vector>
 
-#include "tuning/low-band-reader.h"
+#include "dsp/low-band-reader.h"
 
 namespace truetake {
 

@@ -1,7 +1,7 @@
 #include "tuning/pitch-marks.h"
 
+#include "dsp/low-band-reader.h"
 #include "dsp/vector-math.h"
-#include "tuning/low-band-reader.h"
 #include "tuning/parabolic-peak.h"
 #include "tuning/pitch-units.h"
 

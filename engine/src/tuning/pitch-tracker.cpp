@@ -1,7 +1,7 @@
 #include "tuning/pitch-tracker.h"
 
+#include "dsp/viterbi.h"
 #include "tuning/pitch-units.h"
-#include "tuning/viterbi.h"
 
 namespace truetake {
 namespace {

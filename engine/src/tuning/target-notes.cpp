@@ -2,7 +2,7 @@
 
 #include <cmath>
 
-#include "tuning/viterbi.h"
+#include "dsp/viterbi.h"
 
 namespace truetake {
 namespace {

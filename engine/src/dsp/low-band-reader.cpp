@@ -1,4 +1,4 @@
-#include "tuning/low-band-reader.h"
+#include "dsp/low-band-reader.h"
 
 #include "dsp/vector-math.h"
 #include "dsp/windowed-sinc.h"
