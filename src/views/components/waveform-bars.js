@@ -1,0 +1,25 @@
+// A small static waveform made of plain views.
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { colors } from '#styles/index.js'
+
+const BAR_WIDTH = 2
+// Keeps silence flat, where normalising would divide by zero.
+const MIN_FULL_SCALE = 0.01
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  bar: { width: BAR_WIDTH, minHeight: BAR_WIDTH, backgroundColor: colors.beatWaveform }
+})
+
+/** Shows `barCount` evenly spaced values of `peaks`, with the highest at `height`. */
+export const WaveformBars = memo(function WaveformBars ({ peaks, barCount, height }) {
+  const barPeaks = Array.from({ length: barCount }, (_, index) => peaks[Math.floor(index * peaks.length / barCount)] ?? 0)
+  const fullScale = Math.max(MIN_FULL_SCALE, ...barPeaks)
+  return (
+    <View aria-hidden style={[styles.row, { height }]}>
+      {barPeaks.map((peak, index) => <View key={index} style={[styles.bar, { height: height * peak / fullScale }]} />)}
+    </View>
+  )
+})

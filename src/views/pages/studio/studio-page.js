@@ -1,0 +1,65 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectIsRecording } from '#core/recording/index.js'
+import { selectOpenSong } from '#core/songs/index.js'
+import { activateTake, getTakeReference } from '#core/takes/index.js'
+import { colors } from '#styles/index.js'
+import { SnackbarStack } from '#views/components/snackbar-stack.js'
+import { StackPage } from '#views/layouts/stack-page.js'
+
+import { LyricsPrompter } from './lyrics-prompter.js'
+import { PreRollCount, PreparationStatus } from './panel-overlays.js'
+import { RecordingBar } from './recording-bar.js'
+import { StudioSheets } from './sheets/studio-sheets.js'
+import { StudioControls } from './studio-controls.js'
+import { StudioHeader } from './studio-header.js'
+import { StudioNotice } from './studio-notice.js'
+import { Timeline } from './timeline/timeline.js'
+import { TransportBar } from './transport-bar.js'
+import { usePlayhead } from './use-playhead.js'
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panel: { flex: 1, overflow: 'hidden', backgroundColor: colors.panelBackground }
+})
+
+export function StudioPage () {
+  const dispatch = useDispatch()
+  const playheadMs = usePlayhead()
+  const isRecording = useSelector(selectIsRecording)
+  const lyrics = useSelector((state) => selectOpenSong(state).lyrics.trim())
+  const showsLyrics = isRecording && lyrics !== ''
+  // The name outlives `isOpen`, so that the sheet keeps its content while it slides away.
+  const [sheet, setSheet] = useState({ name: null, isOpen: false })
+  const openSheet = (name) => setSheet({ name, isOpen: true })
+
+  function chooseTake (take) {
+    dispatch(activateTake(getTakeReference(take)))
+    openSheet('take')
+  }
+
+  return (
+    <>
+      <StackPage>
+        <View aria-hidden={sheet.isOpen} style={styles.fill}>
+          <StudioHeader />
+          <View style={styles.panel}>
+            {isRecording ? <RecordingBar /> : <TransportBar playheadMs={playheadMs} onTempoPress={() => openSheet('tempo')} />}
+            <View style={!showsLyrics && styles.fill}>
+              <Timeline playheadMs={playheadMs} isBeatOnly={showsLyrics} onTakePress={chooseTake} onTakeListPress={() => openSheet('takeList')} />
+              <PreparationStatus />
+              <PreRollCount />
+            </View>
+            {showsLyrics && <LyricsPrompter lyrics={lyrics} />}
+            {!sheet.isOpen && <SnackbarStack />}
+          </View>
+          <StudioNotice />
+          <StudioControls onTunePress={() => openSheet('tune')} onMixPress={() => openSheet('mix')} />
+        </View>
+      </StackPage>
+      {sheet.name && <StudioSheets {...sheet} onTakePress={chooseTake} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+    </>
+  )
+}

@@ -1,0 +1,53 @@
+// Holds or changes the virtual phone's messages to the app, to show states that are brief or that the engine never produces.
+// A filter returns the message to deliver, or null to drop it.
+import { decode, encode } from '@msgpack/msgpack'
+
+/** Resolves with a function that sets the filter. The filter also gets the method that the message answers. */
+export async function installMessageFilter (page) {
+  let filterMessage = null
+  await page.routeWebSocket('**/phone/app', (appSocket) => {
+    const phoneSocket = appSocket.connectToServer()
+    const methodsByRequestId = new Map()
+    const methodsByCallId = new Map()
+    appSocket.onMessage((data) => {
+      const { requestId, method, args } = decode(data)
+      methodsByRequestId.set(requestId, method)
+      if (method === 'startCall') methodsByCallId.set(args[0], args[1])
+      phoneSocket.send(data)
+    })
+    phoneSocket.onMessage((data) => {
+      const message = decode(data)
+      const method = methodsByRequestId.get(message.requestId) ?? methodsByCallId.get(message.event?.payload?.callId)
+      const filteredMessage = filterMessage ? filterMessage(message, method) : message
+      if (filteredMessage) appSocket.send(Buffer.from(encode(filteredMessage)))
+    })
+  })
+  return (newFilter) => { filterMessage = newFilter }
+}
+
+function replaceCompletion (targetMethod, createEvent) {
+  return (message, method) => {
+    const isTarget = method === targetMethod && message.event?.eventName === 'completion'
+    return isTarget ? { ...message, event: createEvent(message.event.payload) } : message
+  }
+}
+
+export function holdEngineCall (method) {
+  return replaceCompletion(method, ({ callId }) => ({ eventName: 'progress', payload: { callId, fraction: 0.62 } }))
+}
+
+export function failEngineCall (method, code) {
+  return replaceCompletion(method, ({ callId }) => ({ eventName: 'completion', payload: { callId, error: { code, message: 'injected' } } }))
+}
+
+export function changeEngineResult (method, changes) {
+  return replaceCompletion(method, ({ callId, result }) => ({ eventName: 'completion', payload: { callId, result: { ...result, ...changes } } }))
+}
+
+export function holdRequest (targetMethod) {
+  return (message, method) => method === targetMethod ? null : message
+}
+
+export function failRequest (targetMethod) {
+  return (message, method) => method === targetMethod ? { requestId: message.requestId, error: { message: 'injected' } } : message
+}
