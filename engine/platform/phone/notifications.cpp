@@ -1,4 +1,4 @@
-#include "device-events.h"
+#include "notifications.h"
 
 #include <map>
 #include <mutex>
