@@ -92,14 +92,18 @@ function selectPreRollMs (state) {
 }
 
 /**
- * Presses Record at `positionMs`, by default the playhead, and sings `voice` from the record point. Resolves with the
- * virtual clock paused `durationMs` after the record point (negative in the pre-roll), or if the recording ends first.
+ * Presses Record, and resolves with the virtual clock paused `durationMs` into the take, or if the recording ends first.
+ * @param options.positionMs the record point, by default the playhead
+ * @param options.durationMs counted from the record point, so negative in the pre-roll
+ * @param options.voice the samples that are sung, by default a steady tone
+ * @param options.voiceStartMs when they begin, counted from the record point
  */
-export async function startTake (app, { positionMs, durationMs = 1000, voice = createSine({ durationMs: Math.max(0, durationMs) }) } = {}) {
+export async function startTake (app, options = {}) {
+  const { positionMs, durationMs = 1000, voice = createSine({ durationMs: Math.max(0, durationMs) }), voiceStartMs = 0 } = options
   if (positionMs !== undefined) app.dispatch(seekPlayback(positionMs))
   const preRollMs = app.select(selectPreRollMs)
   const clockLimitMs = preRollMs + durationMs
-  const microphonePath = writeWav([concatenateSignals(createSilence({ durationMs: preRollMs }), voice)])
+  const microphonePath = writeWav([concatenateSignals(createSilence({ durationMs: preRollMs + voiceStartMs }), voice)])
   await app.phone.configureDevice({ microphonePath, clockSpeed: FAST_CLOCK_SPEED, clockLimitMs })
   app.dispatch(requestRecording())
   await waitUntil(async () => {

@@ -16,7 +16,8 @@ function * runSnackbar ({ payload: { id, durationMs, undoAction, expiryAction } 
   })
   yield put(hideSnackbar(id))
   const closingAction = undoRequest ? undoAction : expiryAction
-  if (closingAction) yield put(closingAction)
+  // The store has frozen the action, and `put` adds a property to what it dispatches.
+  if (closingAction) yield put({ ...closingAction })
 }
 
 export function * showErrorSnackbar (error) {
