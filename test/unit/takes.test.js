@@ -145,10 +145,17 @@ describe('trim', () => {
   test('moves one handle without the other', () => {
     expect(reduceTakes([verse], trimTake({ ...verseReference, trimStartMs: 700.4 }))).toMatchObject([{ trimStartMs: 700, trimEndMs: 10000 }])
   })
+})
 
-  test('puts a take without sound below the others', () => {
-    const silentTake = createLine({ hasSound: null })
-    const takes = reduceTakes([verse, silentTake], storeSoundBounds({ ...getTakeReference(silentTake), soundBounds: null }))
-    expect(listHeardRanges(takes)).toEqual([['T1', 1000, 11000]])
+describe('a take without sound', () => {
+  const silentTake = createLine({ hasSound: null })
+  const examination = storeSoundBounds({ ...getTakeReference(silentTake), soundBounds: null })
+
+  test('goes below the others', () => {
+    expect(listHeardRanges(reduceTakes([verse, silentTake], examination))).toEqual([['T1', 1000, 11000]])
+  })
+
+  test('stays below the others when it is tapped', () => {
+    expect(listHeardRanges(reduceTakes([verse, silentTake], examination, tapTake(silentTake)))).toEqual([['T1', 1000, 11000]])
   })
 })

@@ -54,7 +54,7 @@ function * followPasses (takes) {
 function * chooseLastFullPass (takes) {
   const state = yield select()
   const passTakes = takes.flatMap((take) => selectTake(state, getTakeReference(take)) ?? [])
-  // Raising a pass in which nobody sang would put its silence over the others.
+  // A singer often lets a pass go by in silence before reaching for Stop.
   const chosenTake = passTakes.findLast((take) => take.frameCount >= passTakes[0].frameCount && take.hasSound !== false)
   if (!chosenTake) return
   yield put(activateWholeTake(getTakeReference(chosenTake)))

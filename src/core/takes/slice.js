@@ -25,8 +25,9 @@ const listStackOrders = (song) => [0, ...song.takes.map((take) => take.stackOrde
 const getNextStackOrder = (song) => Math.max(...listStackOrders(song)) + 1
 const getDefaultLabel = (takeNumber) => `T${takeNumber}`
 
+// A take without sound stays below the others, so that its silence covers none of them.
 function raiseTake (song, take) {
-  take.stackOrder = getNextStackOrder(song)
+  if (take.hasSound !== false) take.stackOrder = getNextStackOrder(song)
 }
 
 function removeTakeFromSong (song, take) {
@@ -53,7 +54,7 @@ const slice = createSlice({
       removeTakeFromSong(song, take)
       if (song.lastTakeNumber === take.number) song.lastTakeNumber--
     })),
-    /** A take without sound goes below the others, so that its silence covers none of them. */
+    /** Trims a take to its sound, or moves one without any below the others. */
     storeSoundBounds: createSongUpdate(applyToTake((take, { soundBounds }, song) => {
       if (soundBounds) Object.assign(take, computeInitialTrim(soundBounds, take.durationMs))
       else take.stackOrder = Math.min(...listStackOrders(song)) - 1
