@@ -3,9 +3,9 @@
 const BEAT_SECONDS = 0.5
 const GLIDE_SECONDS = 0.035
 const ENVELOPE_SECONDS = 0.03
-const VIBRATO = { rateHz: 5.5, depthCents: 22 }
+const VIBRATO = { rateHz: 5.5, depthCents: 20, onsetSeconds: 0.6 }
 const MAX_HARMONIC_HZ = 5000
-const AMPLITUDE = 0.12
+const AMPLITUDE = 0.3
 
 // The resonances of an "ah" vowel.
 const FORMANTS = [{ centreHz: 730, widthHz: 130 }, { centreHz: 1150, widthHz: 160 }, { centreHz: 2700, widthHz: 260 }]
@@ -13,23 +13,28 @@ const FORMANTS = [{ centreHz: 730, widthHz: 130 }, { centreHz: 1150, widthHz: 16
 // A4 is 6900 cents, and a note without `cents` is a rest.
 const NOTES = [
   { beatCount: 0.5 },
-  { beatCount: 1, cents: 5672 },
-  { beatCount: 1, cents: 5974 },
-  { beatCount: 1.5, cents: 6222 },
-  { beatCount: 1, cents: 6368 },
+  { beatCount: 1, cents: 5661 },
+  { beatCount: 1, cents: 6038 },
+  { beatCount: 1.5, cents: 6159 },
+  { beatCount: 1, cents: 6364 },
   { beatCount: 0.5 },
-  { beatCount: 0.5, cents: 6181 },
-  { beatCount: 1.5, cents: 6027 },
+  { beatCount: 0.5, cents: 6236 },
+  { beatCount: 1.5, cents: 6041 },
   { beatCount: 0.5 },
-  { beatCount: 1, cents: 5731 },
-  { beatCount: 0.5, cents: 5518 },
-  { beatCount: 1.5, cents: 5676 },
+  { beatCount: 1, cents: 5739 },
+  { beatCount: 0.5, cents: 5466 },
+  { beatCount: 1.5, cents: 5663 },
   { beatCount: 1 }
 ]
 
 function getHarmonicAmplitude (frequencyHz, harmonicNumber) {
   const resonance = FORMANTS.reduce((sum, { centreHz, widthHz }) => sum + 1 / (1 + ((frequencyHz - centreHz) / widthHz) ** 2), 0)
   return (0.8 + 2 * resonance) / harmonicNumber ** 1.3
+}
+
+// A syllable swells early and fades towards its end.
+function getSyllableLevel (fraction) {
+  return AMPLITUDE * (0.15 + 0.85 * Math.sin(Math.PI * fraction ** 0.6))
 }
 
 function computeVowelSample (phase, fundamentalHz) {
@@ -49,10 +54,12 @@ export function createSungPhrase (sampleRate) {
   let level = 0
   let phase = 0
   for (const note of NOTES) {
-    for (let index = 0; index < note.beatCount * BEAT_SECONDS * sampleRate; index++) {
+    const frameCount = note.beatCount * BEAT_SECONDS * sampleRate
+    for (let index = 0; index < frameCount; index++) {
       cents += ((note.cents ?? cents) - cents) / (GLIDE_SECONDS * sampleRate)
-      level += ((note.cents ? AMPLITUDE : 0) - level) / (ENVELOPE_SECONDS * sampleRate)
-      const vibratoCents = VIBRATO.depthCents * Math.sin(2 * Math.PI * VIBRATO.rateHz * samples.length / sampleRate)
+      level += ((note.cents ? getSyllableLevel(index / frameCount) : 0) - level) / (ENVELOPE_SECONDS * sampleRate)
+      const vibratoDepthCents = VIBRATO.depthCents * Math.min(1, index / sampleRate / VIBRATO.onsetSeconds)
+      const vibratoCents = vibratoDepthCents * Math.sin(2 * Math.PI * VIBRATO.rateHz * samples.length / sampleRate)
       const fundamentalHz = 440 * 2 ** ((cents + vibratoCents - 6900) / 1200)
       phase += 2 * Math.PI * fundamentalHz / sampleRate
       samples.push(level * computeVowelSample(phase, fundamentalHz))

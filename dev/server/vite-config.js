@@ -7,15 +7,15 @@ import { PROJECT_DIRECTORY } from '#dev/engine/build-addon.js'
 
 const EXTENSIONS = ['.web.js', '.js', '.mjs', '.json']
 const APP_SOURCES = /\/(src\/(app\.js|views\/)|dev\/preview\/.*\.js$)/
-// These libraries publish JSX, or worklets that the app is expected to compile.
-const LIBRARY_SOURCES = /node_modules\/react-native-(reanimated|worklets|gesture-handler|animatable)\/.*\.js$/
+// These libraries publish worklets that the app is expected to compile.
+const LIBRARY_SOURCES = /node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/
 
-function createBabelPlugin (idFilter) {
+function createBabelPlugin (filter) {
   return {
     name: 'babel',
     enforce: 'pre',
     transform: {
-      filter: { id: idFilter },
+      filter,
       async handler (source, filename) {
         const { code, map } = await transformAsync(source, {
           filename,
@@ -42,13 +42,13 @@ export function createViteConfig ({ port, plugins }) {
     server: { host: '127.0.0.1', port, cors: false, fs: { allow: [PROJECT_DIRECTORY] } },
     define,
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
-    plugins: [createBabelPlugin({ include: APP_SOURCES, exclude: /node_modules/ }), ...plugins],
+    plugins: [createBabelPlugin({ id: { include: APP_SOURCES, exclude: /node_modules/ } }), ...plugins],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { '.js': 'jsx' },
         transform: { define },
-        plugins: [createBabelPlugin(LIBRARY_SOURCES)]
+        plugins: [createBabelPlugin({ id: LIBRARY_SOURCES, code: /['"]worklet['"];/ })]
       }
     }
   }
