@@ -18,6 +18,7 @@ include(platform/host/host.cmake)
 target_precompile_headers(truetake_core PRIVATE
   <algorithm> <atomic> <cmath> <condition_variable> <filesystem> <functional> <map> <memory> <mutex>
   <optional> <span> <sstream> <string> <thread> <variant> <vector>)
+target_precompile_headers(truetake_host REUSE_FROM truetake_core)
 
 add_library(truetake_addon MODULE bindings/node/addon.cpp bindings/node/node-values.cpp)
 target_include_directories(truetake_addon SYSTEM PRIVATE

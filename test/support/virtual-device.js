@@ -1,5 +1,4 @@
 // Steps the virtual device to exact stream times, so that no result depends on the machine's speed.
-import { registerCleanup } from './cleanup.js'
 import { createTestEngine } from './test-engine.js'
 import { waitUntil } from './wait-until.js'
 
@@ -21,8 +20,6 @@ export const PHONE_LIKE_SETTINGS = {
 /** Resolves with an engine whose virtual clock runs as fast as the engine's workers do. */
 export async function createFastEngine (settings = {}) {
   const audioEngine = createTestEngine()
-  // With the clock paused, closing the engine would wait for a fade-out that cannot play.
-  registerCleanup(() => Promise.allSettled([removeClockLimit(audioEngine)]))
   await audioEngine.configureVirtualDevice({ clockSpeed: 1000, ...settings })
   return audioEngine
 }

@@ -58,6 +58,11 @@ int64_t HostAudioDevice::getTimeNs() {
   return clock.convertToUptimeNs(clock.getTimeMs());
 }
 
+bool HostAudioDevice::isClockPaused() {
+  const std::lock_guard lock(mutex_);
+  return virtualStreams_ && virtualStreams_->getClock().isAtLimit();
+}
+
 VirtualSettings HostAudioDevice::getSettings() {
   const std::lock_guard lock(mutex_);
   return settings_;
@@ -71,7 +76,7 @@ void HostAudioDevice::setSettings(VirtualSettings settings) {
 void HostAudioDevice::setClockLimitMs(double limitMs) {
   const std::lock_guard lock(mutex_);
   clockLimitMs_ = limitMs;
-  if (virtualStreams_) virtualStreams_->getClock().setLimitMs(limitMs);
+  if (!soundCard_ && virtualStreams_) virtualStreams_->getClock().setLimitMs(limitMs);
 }
 
 void HostAudioDevice::setRoute(RouteType type, const std::string& name) {

@@ -21,6 +21,7 @@ class HostAudioDevice final : public AudioDevice {
   void closeStreams() override;
   AudioRoute getRoute() override;
   int64_t getTimeNs() override;
+  bool isClockPaused() override;
 
   VirtualSettings getSettings();
   void setSettings(VirtualSettings settings);

@@ -24,6 +24,7 @@ class VirtualClock {
   // The streams pause exactly at this time.
   double getLimitMs() const { return limitMs_; }
   void setLimitMs(double limitMs) { limitMs_ = limitMs; }
+  bool isAtLimit() const { return getTimeMs() >= limitMs_; }
 
   // A stream holds the clock back from its first call on.
   void setStreamTimeMs(StreamDirection direction, double timeMs);

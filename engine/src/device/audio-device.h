@@ -84,10 +84,12 @@ class AudioDevice {
   // Releases the microphone. No callback runs after it returns. Does nothing while closed.
   virtual void closeStreams() = 0;
 
-  // These two are safe on any thread but the audio thread.
+  // These three are safe on any thread but the audio thread.
   virtual AudioRoute getRoute() = 0;
   // The uptime clock of touch events: mach_absolute_time on iOS, CLOCK_MONOTONIC elsewhere.
   virtual int64_t getTimeNs() = 0;
+  // While the clock is paused no callback runs, so the core waits for none. Hardware never pauses it.
+  virtual bool isClockPaused() { return false; }
 };
 
 }  // namespace truetake

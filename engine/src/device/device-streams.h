@@ -25,6 +25,7 @@ class DeviceStreams final : private StreamCallback {
   void pollStreams();
   // True once each stream has had a callback.
   bool isRunning() const;
+  bool isClockPaused() const { return device_.isClockPaused(); }
   bool isStalled() const { return outputStall_.isStalled() || inputStall_.isStalled(); }
 
  private:

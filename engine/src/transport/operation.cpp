@@ -36,9 +36,10 @@ void Operation::closeStreams(EndReason reason) {
 void Operation::fadeOutOutput() {
   OutputStream& output = streams_.getOutput();
   output.startFadeOut();
-  for (int pollCount = 0; pollCount < kMaxFadePollCount && !output.isFadeOutHeard(); ++pollCount) {
-    std::this_thread::sleep_for(kFadePollInterval);
+  for (int pollCount = 0; pollCount < kMaxFadePollCount; ++pollCount) {
     streams_.pollStreams();
+    if (output.isFadeOutHeard() || streams_.isClockPaused()) return;
+    std::this_thread::sleep_for(kFadePollInterval);
   }
 }
 

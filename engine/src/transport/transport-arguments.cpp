@@ -6,8 +6,9 @@
 namespace truetake {
 namespace {
 
+// The range that a mix graph accepts.
 constexpr int kMinTakeSampleRate = 8000;
-constexpr int kMaxTakeSampleRate = 192000;
+constexpr int kMaxTakeSampleRate = 48000;
 constexpr double kDefaultMaxDurationMs = 600000;
 // Keeps a file below the 4 GB that a WAV header can declare.
 constexpr double kLargestMaxDurationMs = 3600000;
