@@ -26,15 +26,14 @@ constexpr float kOutputGain = 0.75f;
 constexpr size_t kLeftRow = 5;
 constexpr size_t kRightRow = 10;
 
+// −400 dB. In silence the lines settle at this level and never decay into denormal numbers, which are slow.
+constexpr float kAntiDenormalOffset = 1e-20f;
+
 using LineFrames = std::array<Float4, kLineCount>;
 
-DelayLine createDelayLine(double delayMs, int sampleRate) {
-  return DelayLine(static_cast<size_t>(convertMsToFrames(delayMs / 4, sampleRate)));
-}
-
 // Includes the factor that makes the Hadamard matrix lossless.
-float computeLineGain(double delayMs, double decayMs) {
-  return static_cast<float>(convertDbToGain(-60 * delayMs / decayMs) / std::sqrt(kLineCount));
+Float4 computeLineGain(double delayMs, double decayMs) {
+  return Float4{} + static_cast<float>(convertDbToGain(-60 * delayMs / decayMs) / std::sqrt(kLineCount));
 }
 
 LineFrames applyButterflies(const LineFrames& input) {
@@ -54,49 +53,59 @@ LineFrames applyHadamardMatrix(const LineFrames& input) {
 }  // namespace
 
 Reverb::Reverb(int sampleRate) : sendFilter_(kSendFilter, sampleRate) {
-  for (const double delayMs : kDiffuserDelaysMs) diffusers_.push_back(createDelayLine(delayMs, sampleRate));
+  const auto addLine = [&](double delayMs) {
+    return memory_.addLine(static_cast<size_t>(convertMsToFrames(delayMs, sampleRate)));
+  };
+  for (const double delayMs : kDiffuserDelaysMs) diffusers_.push_back(addLine(delayMs));
   for (const double delayMs : kLineDelaysMs) {
-    const float lowGain = computeLineGain(delayMs, kLowDecayMs);
-    const float highGain = computeLineGain(delayMs, kHighDecayMs);
-    lines_.push_back({.delay = createDelayLine(delayMs, sampleRate),
+    const Float4 lowGain = computeLineGain(delayMs, kLowDecayMs);
+    const Float4 highGain = computeLineGain(delayMs, kHighDecayMs);
+    lines_.push_back({.delay = addLine(delayMs),
                       .currentGain = (lowGain + highGain) / 2,
                       .previousGain = (lowGain - highGain) / 2});
   }
 }
 
-Float4 Reverb::FeedbackLine::readDampedFrames() {
-  const Float4 current = delay.readFrames();
-  const Float4 previous = {previousFrames[3], current[0], current[1], current[2]};
-  previousFrames = current;
-  return currentGain * current + previousGain * previous;
+Float4 Reverb::FeedbackLine::readDampedFrames(const float* cursor) const {
+  const float* delayed = cursor + delay.readOffset;
+  return currentGain * loadFloat4(delayed) + previousGain * loadFloat4(delayed - 1);
 }
 
-Float4 Reverb::diffuseFrames(Float4 frames) {
-  for (DelayLine& diffuser : diffusers_) {
-    const Float4 delayed = diffuser.readFrames();
-    const Float4 stored = frames + kDiffuserFeedback * delayed;
-    diffuser.writeFrames(stored);
-    frames = delayed - kDiffuserFeedback * stored;
-  }
-  return frames;
-}
-
-StereoBlock Reverb::processBlock(const StereoBlock& input) {
+MonoBlock Reverb::createDiffusedSend(const StereoBlock& input) {
   MonoBlock send;
   for (size_t index = 0; index < kMixBlockFrameCount; ++index)
     send[index] = 0.5f * (input[0][index] + input[1][index]);
   sendFilter_.filterSamples(send.data(), send.size());
+  for (float& sample : send) sample += kAntiDenormalOffset;
 
+  for (const DelayLine diffuser : diffusers_) {
+    float* cursor = memory_.getCursor();
+    for (size_t index = 0; index < kMixBlockFrameCount; index += 4, cursor += 4) {
+      const Float4 delayed = loadFloat4(cursor + diffuser.readOffset);
+      const Float4 stored = loadFloat4(&send[index]) + kDiffuserFeedback * delayed;
+      storeFloat4(cursor + diffuser.writeOffset, stored);
+      storeFloat4(&send[index], delayed - kDiffuserFeedback * stored);
+    }
+  }
+  return send;
+}
+
+StereoBlock Reverb::processBlock(const StereoBlock& input) {
+  const MonoBlock send = createDiffusedSend(input);
+  const FeedbackLine* lines = lines_.data();
+  float* cursor = memory_.getCursor();
   StereoBlock output;
-  for (size_t index = 0; index < kMixBlockFrameCount; index += 4) {
-    const Float4 diffused = diffuseFrames(loadFloat4(&send[index]));
+  for (size_t index = 0; index < kMixBlockFrameCount; index += 4, cursor += 4) {
     LineFrames damped;
-    for (size_t line = 0; line < kLineCount; ++line) damped[line] = lines_[line].readDampedFrames();
+    for (size_t line = 0; line < kLineCount; ++line) damped[line] = lines[line].readDampedFrames(cursor);
     const LineFrames mixed = applyHadamardMatrix(damped);
-    for (size_t line = 0; line < kLineCount; ++line) lines_[line].delay.writeFrames(mixed[line] + diffused);
+    const Float4 sendFrames = loadFloat4(&send[index]);
+    for (size_t line = 0; line < kLineCount; ++line)
+      storeFloat4(cursor + lines[line].delay.writeOffset, mixed[line] + sendFrames);
     storeFloat4(&output[0][index], kOutputGain * mixed[kLeftRow]);
     storeFloat4(&output[1][index], kOutputGain * mixed[kRightRow]);
   }
+  memory_.advanceBlock();
   return output;
 }
 

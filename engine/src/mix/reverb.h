@@ -4,7 +4,8 @@
 #include <vector>
 
 #include "dsp/biquad.h"
-#include "mix/delay-line.h"
+#include "dsp/simd.h"
+#include "mix/delay-memory.h"
 #include "mix/mix-block.h"
 
 namespace truetake {
@@ -23,16 +24,16 @@ class Reverb {
   // A delay followed by a two-tap low-pass filter that sets its decay.
   struct FeedbackLine {
     DelayLine delay;
-    float currentGain;
-    float previousGain;
-    Float4 previousFrames = {};
+    Float4 currentGain;
+    Float4 previousGain;
 
-    Float4 readDampedFrames();
+    Float4 readDampedFrames(const float* cursor) const;
   };
 
-  Float4 diffuseFrames(Float4 frames);
+  MonoBlock createDiffusedSend(const StereoBlock& input);
 
   Biquad sendFilter_;
+  DelayMemory memory_;
   std::vector<DelayLine> diffusers_;
   std::vector<FeedbackLine> lines_;
 };

@@ -1,5 +1,7 @@
 #include "mix/true-peak-detector.h"
 
+#include <utility>
+
 #include "dsp/hann-window.h"
 #include "dsp/vector-math.h"
 
@@ -70,7 +72,22 @@ float findCellPeak(const float* oversampled, Float4 uncertainty) {
 
 }  // namespace
 
-std::array<float, kCellsPerBlock> TruePeakDetector::measureCellPeaks(const MonoBlock& block) {
+CellPeaks TruePeakDetector::measureCellPeaks(const MonoBlock& block) {
+  CellPeaks peaks = appendBlock(block);
+  // Meters also disagree about what precedes a file: silence or, as in FFmpeg, its mirror image.
+  if (std::exchange(isFirstBlock_, false)) peaks[1] = std::max(peaks[1], measureMirroredStartPeak(block));
+  return peaks;
+}
+
+float TruePeakDetector::measureMirroredStartPeak(const MonoBlock& block) {
+  MonoBlock mirrored = {};
+  std::copy(block.begin() + 1, block.end(), mirrored.rbegin());
+  TruePeakDetector detector;
+  detector.appendBlock(mirrored);
+  return detector.appendBlock(block)[1];
+}
+
+CellPeaks TruePeakDetector::appendBlock(const MonoBlock& block) {
   std::copy(block.begin(), block.end(),
             std::shift_left(samples_.begin(), samples_.end(), kMixBlockFrameCount));
 
@@ -82,7 +99,7 @@ std::array<float, kCellsPerBlock> TruePeakDetector::measureCellPeaks(const MonoB
   doubleSampleRate(&doubled[kMarginFrameCount], quadrupled.size() / 2, kSecondStageTaps, quadrupled.data());
 
   const Float4 uncertainty = kNyquistErrorWeights * measureNyquistAmplitude(samples_.data(), samples_.size());
-  std::array<float, kCellsPerBlock> peaks;
+  CellPeaks peaks;
   for (size_t cell = 0; cell < kCellsPerBlock; ++cell)
     peaks[cell] = findCellPeak(&quadrupled[2 * kMarginFrameCount + 4 * kCellFrameCount * cell], uncertainty);
   return peaks;

@@ -9,12 +9,18 @@ namespace truetake {
 constexpr size_t kCellFrameCount = 32;
 constexpr size_t kCellsPerBlock = kMixBlockFrameCount / kCellFrameCount;
 
+using CellPeaks = std::array<float, kCellsPerBlock>;
+
 class TruePeakDetector {
  public:
   // Interpolation needs later samples, so the first peak is that of the previous block's last cell.
-  std::array<float, kCellsPerBlock> measureCellPeaks(const MonoBlock& block);
+  CellPeaks measureCellPeaks(const MonoBlock& block);
 
  private:
+  static float measureMirroredStartPeak(const MonoBlock& block);
+  CellPeaks appendBlock(const MonoBlock& block);
+
+  bool isFirstBlock_ = true;
   // The measured frames, with one cell of context on each side.
   std::array<float, kMixBlockFrameCount + 2 * kCellFrameCount> samples_ = {};
 };
