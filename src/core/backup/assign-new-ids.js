@@ -22,6 +22,8 @@ export function assignNewIds (song) {
     id: songId,
     beatId,
     activeTakeId: takeIds.get(song.activeTakeId) ?? null,
+    // The exported file was in the cache of the phone that made the backup.
+    lastExport: null,
     beat: { ...song.beat, id: beatId, songId, filePath: movePath(song.beat.filePath), waveformPath: movePath(song.beat.waveformPath) },
     takes: song.takes.map(copyTake)
   }

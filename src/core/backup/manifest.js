@@ -13,17 +13,15 @@ const manifestSchema = z.object({
   ).min(1)
 })
 
+const omitUnusableTakes = (song) => ({ ...song, takes: song.takes.filter(isTakeUsable) })
+
 /** Waveforms are left out, because the engine rebuilds them on demand. */
 export function listBackupFiles (song) {
-  const backupSong = { ...song, takes: song.takes.filter(isTakeUsable) }
-  return listSongFiles(backupSong).filter((path) => !path.endsWith('.peaks'))
+  return listSongFiles(omitUnusableTakes(song)).filter((path) => !path.endsWith('.peaks'))
 }
 
 export function createManifestJson (songs) {
-  return serializeDocument({
-    createdAt: new Date().toISOString(),
-    songs: songs.map((song) => ({ ...song, takes: song.takes.filter(isTakeUsable), lastExport: null }))
-  }, manifestSchema)
+  return serializeDocument({ createdAt: new Date().toISOString(), songs: songs.map(omitUnusableTakes) }, manifestSchema)
 }
 
 /** Returns the songs of an archive index whose entries are exactly their files. Throws INVALID_ARCHIVE or NEWER_FORMAT. */

@@ -4,8 +4,9 @@ import { all, call, getContext, put, select, takeLatest, takeLeading } from 'red
 import { openSystemScreen } from '#core/app/index.js'
 import { describeError, isCancellation } from '#core/errors.js'
 import { shareFile } from '#core/sharing/index.js'
-import { addSongs, getFileName, getSongDirectory, selectListedSongs } from '#core/songs/index.js'
-import { CACHE_DIRECTORIES, emptyCacheDirectory, processLocalCopy, requireFreeSpace, selectAbsolutePath } from '#core/storage/index.js'
+import { showErrorSnackbar } from '#core/snackbar/index.js'
+import { getFileName, getSongDirectory, selectListedSongs } from '#core/songs/index.js'
+import { CACHE_DIRECTORIES, emptyCacheDirectory, processLocalCopy, requireFreeSpace, selectAbsolutePath, storeNewSongs } from '#core/storage/index.js'
 import { awaitEngineCall, waitForState } from '#core/support/effects.js'
 
 import { assignNewIds } from './assign-new-ids.js'
@@ -37,6 +38,14 @@ function * measureLibrary () {
   return byteCount
 }
 
+function * refreshLibrarySize () {
+  try {
+    yield call(measureLibrary)
+  } catch (error) {
+    yield call(showErrorSnackbar, error)
+  }
+}
+
 function * createBackup () {
   const audioEngine = yield getContext('audioEngine')
   const state = yield select()
@@ -56,31 +65,25 @@ function * createBackup () {
   yield put(shareFile(file))
 }
 
-// Returns the entries for the engine's extractArchive.
-function * stageRestoredSong (archivedSong, newSongId) {
-  const songRepository = yield getContext('songRepository')
-  const directory = yield call(songRepository.stageSong, newSongId)
-  return listBackupFiles(archivedSong).map((name) => ({ name, outputPath: `${directory}/${getFileName(name)}` }))
+// Returns the songs with their new ids.
+function * extractSongs (archivePath, archivedSongs, stagingDirectory) {
+  const audioEngine = yield getContext('audioEngine')
+  const songs = archivedSongs.map(assignNewIds)
+  const entries = archivedSongs.flatMap((archivedSong, index) =>
+    listBackupFiles(archivedSong).map((name) => ({ name, outputPath: `${stagingDirectory}/${songs[index].id}/${getFileName(name)}` }))
+  )
+  yield call(awaitEngineCall, audioEngine.extractArchive({ archivePath, entries }), ENGINE_CALL_OPTIONS)
+  return songs
 }
 
+// Returns the number of songs restored.
 function * restoreArchive (archivePath) {
   const audioEngine = yield getContext('audioEngine')
-  const songRepository = yield getContext('songRepository')
   const index = yield call(audioEngine.readArchiveIndex, archivePath)
   const archivedSongs = readManifestSongs(index)
   yield call(requireFreeSpace, sumByteCounts(index.entries))
-
-  const songs = archivedSongs.map(assignNewIds)
-  try {
-    const entries = []
-    for (const [songIndex, song] of songs.entries()) entries.push(...yield call(stageRestoredSong, archivedSongs[songIndex], song.id))
-    yield call(awaitEngineCall, audioEngine.extractArchive({ archivePath, entries }), ENGINE_CALL_OPTIONS)
-    yield call(songRepository.commitStagedSongs, songs)
-    yield put(addSongs(songs))
-    return songs.length
-  } finally {
-    yield all(songs.map((song) => call(songRepository.discardStagedSong, song.id)))
-  }
+  const songs = yield call(storeNewSongs, (stagingDirectory) => extractSongs(archivePath, archivedSongs, stagingDirectory))
+  return songs.length
 }
 
 function * restoreBackup () {
@@ -96,11 +99,12 @@ function * runBackupRequest (action) {
   try {
     yield call(requestBackup.match(action) ? createBackup : restoreBackup)
   } catch (error) {
+    if (requestBackup.match(action)) yield call(emptyCacheDirectory, CACHE_DIRECTORIES.backups)
     yield put(isCancellation(error) ? resetBackup() : failBackup(describeError(error)))
   }
 }
 
 export function * watchBackup () {
   yield takeLeading([requestBackup.match, requestRestore.match], runBackupRequest)
-  yield takeLatest(requestLibrarySize.match, measureLibrary)
+  yield takeLatest(requestLibrarySize.match, refreshLibrarySize)
 }

@@ -1,42 +1,47 @@
-import { call, fork, getContext, put, select, takeLeading } from 'redux-saga/effects'
+import { createAction } from '@reduxjs/toolkit'
+import { buffers } from 'redux-saga'
+import { actionChannel, call, fork, getContext, put, select, take, takeLeading } from 'redux-saga/effects'
 
 import { openSystemScreen } from '#core/app/index.js'
 import { describeError, isCancellation } from '#core/errors.js'
 import { selectIsExporting } from '#core/exports/index.js'
 import { selectIsRecording } from '#core/recording/index.js'
-import { addSongs, selectListedSongs } from '#core/songs/index.js'
+import { selectListedSongs } from '#core/songs/index.js'
+import { storeNewSongs } from '#core/storage/index.js'
 import { handleEvents, waitForState } from '#core/support/effects.js'
 import { createId } from '#core/support/ids.js'
 
 import { DEMO_TITLE, buildDemoSong, buildSongFromFile } from './build-song.js'
 import { beginImport, failImport, finishImport, requestDemo, requestNewSong, resetImport, selectImportStatus } from './slice.js'
 
-// An import takes the user to the song list, which must not cut off a take or an export.
-const selectCanImport = (state) => selectImportStatus(state) !== 'importing' && !selectIsRecording(state) && !selectIsExporting(state)
+// The payload is `{ uri, name }` or `{ isDemo: true, name }`.
+const queueImport = createAction('importer/queueImport')
 
-function * addNewSong (buildSong, source) {
-  const songRepository = yield getContext('songRepository')
+const selectIsImporting = (state) => selectImportStatus(state) === 'importing'
+
+function * runImport (source) {
   const songId = createId()
-  yield call(waitForState, selectCanImport)
+  const buildSong = source.isDemo ? buildDemoSong : buildSongFromFile
+  // An import takes the user to the song list, which must not cut off a take or an export.
+  yield call(waitForState, (state) => !selectIsRecording(state) && !selectIsExporting(state))
   yield put(beginImport(source.name))
   try {
-    const directory = yield call(songRepository.stageSong, songId)
-    const song = yield call(buildSong, { songId, directory }, source)
-    yield call(songRepository.commitStagedSongs, [song])
-    yield put(addSongs([song]))
+    yield call(storeNewSongs, function * (stagingDirectory) {
+      return [yield call(buildSong, { songId, directory: `${stagingDirectory}/${songId}` }, source)]
+    })
     yield put(finishImport(songId))
   } catch (error) {
-    yield call(songRepository.discardStagedSong, songId)
     yield put(isCancellation(error) ? resetImport() : failImport(describeError(error)))
   }
 }
 
 function * importFile ({ uri, name }) {
-  yield call(addNewSong, buildSongFromFile, { uri, name: name ?? 'Untitled beat' })
+  yield put(queueImport({ uri, name: name ?? 'Untitled beat' }))
 }
 
 function * importPickedFile () {
   const documentPicker = yield getContext('documentPicker')
+  if (yield select(selectIsImporting)) return
   yield put(openSystemScreen())
   try {
     const pickedFile = yield call(documentPicker.pickAudioFile)
@@ -47,14 +52,17 @@ function * importPickedFile () {
 }
 
 function * openDemo () {
+  if (yield select(selectIsImporting)) return
   const existingDemo = (yield select(selectListedSongs)).find(({ isDemo }) => isDemo)
-  if (existingDemo) yield put(finishImport(existingDemo.id))
-  else yield call(addNewSong, buildDemoSong, { name: DEMO_TITLE })
+  yield put(existingDemo ? finishImport(existingDemo.id) : queueImport({ isDemo: true, name: DEMO_TITLE }))
 }
 
 export function * watchImporter () {
   const incomingFiles = yield getContext('incomingFiles')
+  // Another app can send a file at any time, so imports wait for each other.
+  const queue = yield actionChannel(queueImport.match, buffers.expanding())
   yield fork(handleEvents, incomingFiles.addListener, importFile)
   yield takeLeading(requestNewSong.match, importPickedFile)
   yield takeLeading(requestDemo.match, openDemo)
+  while (true) yield call(runImport, (yield take(queue)).payload)
 }

@@ -2,8 +2,8 @@
 import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { getPassPathPrefix, selectSong } from '#core/songs/index.js'
-import { selectAbsolutePath } from '#core/storage/index.js'
-import { addTake, createPassTake, createTake, discardEmptyTake, finishTake, getTakeReference } from '#core/takes/index.js'
+import { removeObsoletePath, selectAbsolutePath } from '#core/storage/index.js'
+import { addTake, createPassTake, createTake, discardEmptyTake, finishTake, getTakeReference, markTakeMissing } from '#core/takes/index.js'
 
 // A loop pass can start while JavaScript is stalled, so its file may have no take yet.
 function createTakeForFile (song, rawPath) {
@@ -21,17 +21,19 @@ function * countRecoverableFrames (path) {
 function * recoverTake (take) {
   const fileSystem = yield getContext('fileSystem')
   const path = yield select(selectAbsolutePath, take.rawPath)
-  const frameCount = yield call(countRecoverableFrames, path)
-  if (frameCount > 0) {
-    yield put(finishTake({ ...getTakeReference(take), frameCount, state: 'recovered' }))
-  } else {
-    yield call(fileSystem.removePath, path)
-    yield put(discardEmptyTake(getTakeReference(take)))
+  const reference = getTakeReference(take)
+  try {
+    const frameCount = yield call(countRecoverableFrames, path)
+    if (frameCount === 0) yield call(removeObsoletePath, fileSystem, path)
+    yield put(frameCount > 0 ? finishTake({ ...reference, frameCount, state: 'recovered' }) : discardEmptyTake(reference))
+  } catch {
+    // The take keeps its file and its frameCount of 0, so the next launch tries again.
+    yield put(markTakeMissing(reference))
   }
 }
 
 export function * recoverInterruptedTakes (song, unlistedRawPaths) {
   for (const rawPath of unlistedRawPaths) yield put(addTake({ songId: song.id, take: createTakeForFile(song, rawPath) }))
   const { takes } = yield select(selectSong, song.id)
-  for (const take of takes.filter(({ state }) => state === 'recording')) yield call(recoverTake, take)
+  for (const take of takes.filter(({ frameCount }) => frameCount === 0)) yield call(recoverTake, take)
 }

@@ -1,36 +1,54 @@
-// Loads the library and finishes whatever the previous run left unfinished.
+// Loads the library and finishes whatever the previous run left unfinished. No song keeps another from opening.
 import { all, call, getContext, put } from 'redux-saga/effects'
 
 import { addCalibrations, refreshRoute } from '#core/calibration/index.js'
 import { createCodedError, describeError } from '#core/errors.js'
-import { addDamagedSongs, addSongs, isUndeleted, removeSong } from '#core/songs/index.js'
-import { CACHE_DIRECTORIES, emptyCacheDirectory, removeStoredFiles, setDocumentsDirectory } from '#core/storage/index.js'
+import { addDamagedSongs, addSongs, getFileName, isUndeleted } from '#core/songs/index.js'
+import { CACHE_DIRECTORIES, emptyCacheDirectory, removeObsoletePath, setDocumentsDirectory } from '#core/storage/index.js'
 
-import { inspectSong } from './inspect-song.js'
+import { inspectSong, isDerivedFile, revertDeletions } from './inspect-song.js'
 import { recoverInterruptedTakes } from './recovery.js'
 
-function * repairSong ({ song, hasBeat, obsoletePaths, unlistedRawPaths }) {
-  try {
-    if (!hasBeat) throw createCodedError('FILE_NOT_FOUND', `${song.beat.filePath} does not exist`)
-    yield call(removeStoredFiles, obsoletePaths)
-    yield call(recoverInterruptedTakes, song, unlistedRawPaths)
-  } catch (error) {
-    yield put(removeSong(song.id))
-    yield put(addDamagedSongs([{ id: song.id, title: song.title, error: describeError(error) }]))
+function * listAsDamaged (id, title, error) {
+  yield put(addDamagedSongs([{ id, title, error: describeError(error) }]))
+}
+
+function * finishPurge (songId) {
+  const songRepository = yield getContext('songRepository')
+  // The song stays hidden after a failure, and the next launch tries again.
+  yield songRepository.purgeSong(songId).catch(() => {})
+}
+
+function * loadUnreadableSong ({ songId, fileNames, error }) {
+  // An engine call that outlives the purge of its song creates the directory again, for its output.
+  if (fileNames?.every(isDerivedFile)) yield call(finishPurge, songId)
+  else yield call(listAsDamaged, songId, 'Unreadable song', error)
+}
+
+function * addRepairedSong (storedSong, fileNames) {
+  const fileSystem = yield getContext('fileSystem')
+  const { song, obsoletePaths, unlistedRawPaths } = inspectSong(storedSong, fileNames)
+  for (const path of obsoletePaths) yield call(removeObsoletePath, fileSystem, `${fileSystem.documentsDirectory}/${path}`)
+  yield put(addSongs([song]))
+  yield call(recoverInterruptedTakes, song, unlistedRawPaths)
+}
+
+function * loadReadableSong ({ song: storedSong, fileNames, hasInvalidSlot }) {
+  // An invalid slot is a later save that was cut off, and that save may have been an Undo.
+  const song = hasInvalidSlot ? revertDeletions(storedSong, fileNames) : storedSong
+  if (!isUndeleted(song)) {
+    yield call(finishPurge, song.id)
+  } else if (fileNames.includes(getFileName(song.beat.filePath))) {
+    yield call(addRepairedSong, song, fileNames)
+  } else {
+    yield call(listAsDamaged, song.id, song.title, createCodedError('FILE_NOT_FOUND', `${song.beat.filePath} does not exist`))
   }
 }
 
 function * loadSongs () {
   const songRepository = yield getContext('songRepository')
   const entries = yield call(songRepository.readSongs)
-  const unreadableEntries = entries.filter(({ error }) => error)
-  const deletedEntries = entries.filter(({ song }) => song && !isUndeleted(song))
-  const inspections = entries.filter(({ song }) => song && isUndeleted(song)).map(({ song, fileNames }) => inspectSong(song, fileNames))
-
-  yield all(deletedEntries.map(({ songId }) => call(songRepository.purgeSong, songId)))
-  yield put(addDamagedSongs(unreadableEntries.map(({ songId, error }) => ({ id: songId, title: 'Unreadable song', error: describeError(error) }))))
-  yield put(addSongs(inspections.map(({ song }) => song)))
-  yield all(inspections.map((inspection) => call(repairSong, inspection)))
+  yield all(entries.map((entry) => call(entry.error ? loadUnreadableSong : loadReadableSong, entry)))
 }
 
 function * loadCalibrations () {

@@ -2,13 +2,15 @@
 // Each holds the files of the latest operation only, and is emptied at launch.
 import { call, getContext } from 'redux-saga/effects'
 
+import { removeObsoletePath } from './obsolete-paths.js'
+
 export const CACHE_DIRECTORIES = { picked: 'picked', exports: 'exports', backups: 'backups' }
 
 /** Returns the absolute path of the directory. */
 export function * emptyCacheDirectory (directoryName) {
   const fileSystem = yield getContext('fileSystem')
   const directory = `${fileSystem.cacheDirectory}/${directoryName}`
-  yield call(fileSystem.removePath, directory)
+  yield call(removeObsoletePath, fileSystem, directory)
   return directory
 }
 
@@ -20,6 +22,6 @@ export function * processLocalCopy (uri, processFile) {
   try {
     return yield call(processFile, path)
   } finally {
-    yield call(fileSystem.removePath, directory)
+    yield call(removeObsoletePath, fileSystem, directory)
   }
 }

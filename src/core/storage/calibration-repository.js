@@ -12,9 +12,9 @@ export function createCalibrationRepository (fileSystem) {
 
   /** Without a valid file there are no offsets, and the user can calibrate again. */
   async function readCalibrations () {
-    const fileNames = (await fileSystem.listDirectory(directory)).map(({ name }) => name)
     try {
-      savedRevision = await slotFiles.readRevision(directory, fileNames)
+      const fileNames = (await fileSystem.listDirectory(directory)).map(({ name }) => name)
+      savedRevision = (await slotFiles.readRevision(directory, fileNames)).revision
     } catch (error) {
       if (error.code === 'NEWER_FORMAT') newerFormatError = error
     }

@@ -1,7 +1,7 @@
 // Autosave.
-import { call, delay, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { call, delay, getContext, put, race, select, take } from 'redux-saga/effects'
 
-import { matchAppState } from '#core/app/index.js'
+import { matchAppState, selectIsAppActive } from '#core/app/index.js'
 import { selectCalibrations } from '#core/calibration/index.js'
 import { describeError } from '#core/errors.js'
 import { selectSongsById } from '#core/songs/index.js'
@@ -24,15 +24,17 @@ export function * saveChanges () {
 }
 
 export function * watchAutosave () {
-  // Timers stop in the background, so a pending save cannot wait.
-  yield takeEvery(matchAppState('inactive', 'background'), saveChanges)
   while (true) {
     const songsById = yield select(selectSongsById)
     const calibrations = yield select(selectCalibrations)
+    const hasChanges = (state) => selectSongsById(state) !== songsById || selectCalibrations(state) !== calibrations
     yield call(saveChanges)
-    yield call(waitForState, (state) =>
-      selectSongsById(state) !== songsById || selectCalibrations(state) !== calibrations || selectSaveError(state)
-    )
-    yield delay(AUTOSAVE_DELAY_MS)
+    yield call(waitForState, (state) => hasChanges(state) || selectSaveError(state))
+    yield race([
+      delay(AUTOSAVE_DELAY_MS),
+      // Timers stop in the background, so neither a pending retry nor a change made there can wait.
+      take(matchAppState('inactive', 'background')),
+      call(waitForState, (state) => hasChanges(state) && !selectIsAppActive(state))
+    ])
   }
 }

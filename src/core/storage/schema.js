@@ -7,10 +7,12 @@ import { SCALES } from '#core/scales.js'
 import { FILE_NAME_PATTERNS, getFileName, getSongFilePath, listSongFiles } from '#core/songs/index.js'
 
 const MAX_POSITION_MS = 6 * 60 * 60000
+// Keeps a file name with the engine's temporary suffix under the file systems' limit of 255 bytes.
+const MAX_PATH_LENGTH = 200
 
 const createRangeSchema = ({ min, max }) => z.number().min(min).max(max)
 const createLineSchema = (maxLength) => z.string().min(1).refine((text) => Array.from(text).length <= maxLength)
-const createPathSchema = (fileNamePattern) => z.string().refine((path) => fileNamePattern.test(getFileName(path)))
+const createPathSchema = (fileNamePattern) => z.string().max(MAX_PATH_LENGTH).refine((path) => fileNamePattern.test(getFileName(path)))
 const areUnique = (values) => new Set(values).size === values.length
 
 const id = z.uuid()
@@ -18,6 +20,7 @@ const timestamp = z.iso.datetime()
 const count = z.int().min(0)
 const fraction = z.number().min(0).max(1)
 const positionMs = count.max(MAX_POSITION_MS)
+const signedPositionMs = z.int().min(-MAX_POSITION_MS).max(MAX_POSITION_MS)
 const routeOffsetMs = z.int().min(-1000).max(1000)
 const sampleRate = z.literal([44100, 48000])
 const channels = z.literal([1, 2])
@@ -34,7 +37,7 @@ const beatSchema = z.object({
   songId: id,
   originalName: z.string(),
   filePath: createPathSchema(FILE_NAME_PATTERNS.beat),
-  waveformPath: createPathSchema(FILE_NAME_PATTERNS.beat),
+  waveformPath: createPathSchema(/^beat\.peaks$/),
   overviewPeaks: z.array(fraction),
   sampleRate,
   channels,
@@ -42,8 +45,8 @@ const beatSchema = z.object({
   durationMs: count.max(MAX_BEAT_MS),
   convertedFromRate: count.nullable(),
   analysis: z.object({
-    bpm: z.number().positive().nullable(),
-    beatTimesMs: z.array(z.number()),
+    bpm: z.number().min(1).max(1000).nullable(),
+    beatTimesMs: z.array(signedPositionMs),
     keys: z.array(musicalKey.extend({ confidence: fraction }))
   }).nullable()
 })
@@ -57,7 +60,7 @@ const takeSchema = z.object({
   waveformPath: createPathSchema(FILE_NAME_PATTERNS.waveform),
   frameCount: count,
   durationMs: count.max(MAX_TAKE_MS),
-  startMs: z.int().min(-MAX_POSITION_MS).max(MAX_POSITION_MS),
+  startMs: signedPositionMs,
   nudgeMs: createRangeSchema(RANGES.nudgeMs),
   routeOffsetMs,
   trimStartMs: count,
@@ -75,7 +78,7 @@ const takeSchema = z.object({
     tunedPath: createPathSchema(FILE_NAME_PATTERNS.tuned).nullable(),
     pitchCurvePath: createPathSchema(FILE_NAME_PATTERNS.pitchCurve).nullable(),
     renderState: z.enum(['none', 'rendering', 'ready', 'failed'])
-  })
+  }).refine((tune) => tune.renderState !== 'ready' || tune.tunedPath !== null, 'renderState is ready without a tunedPath')
 }).refine((take) => take.trimStartMs <= take.trimEndMs && take.trimEndMs <= take.durationMs, 'the trim is outside durationMs')
 
 const exportRecordSchema = z.object({

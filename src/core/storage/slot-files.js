@@ -11,7 +11,7 @@ export function createSlotFiles (fileSystem, baseName, contentSchema) {
   const revisionSchema = z.object({ sequence: z.int().min(0), content: contentSchema })
   const slotNames = [`${baseName}-0.json`, `${baseName}-1.json`]
 
-  /** `fileNames` is the listing of `directory`. Throws NEWER_FORMAT or CORRUPT_DOCUMENT. */
+  /** `fileNames` is the listing of `directory`. Resolves with `{ revision, hasInvalidSlot }`, or throws NEWER_FORMAT or CORRUPT_DOCUMENT. */
   async function readRevision (directory, fileNames) {
     const presentNames = slotNames.filter((slotName) => fileNames.includes(slotName))
     // A slot that was cut in the middle of a character cannot be decoded, which makes it one more invalid slot.
@@ -22,11 +22,18 @@ export function createSlotFiles (fileSystem, baseName, contentSchema) {
     if (newerFormatResult) throw newerFormatResult.error
     const revisions = results.flatMap(({ fields }) => fields ?? [])
     if (revisions.length === 0) throw createCodedError('CORRUPT_DOCUMENT', `${directory} has no valid ${baseName} file`)
-    return revisions.sort((first, second) => second.sequence - first.sequence)[0]
+    const [revision] = revisions.sort((first, second) => second.sequence - first.sequence)
+    return { revision, hasInvalidSlot: revisions.length < presentNames.length }
   }
 
   async function writeRevision (directory, revision) {
-    await fileSystem.writeText(`${directory}/${slotNames[revision.sequence % 2]}`, serializeDocument(revision, revisionSchema))
+    const json = serializeDocument(revision, revisionSchema)
+    try {
+      await fileSystem.writeText(`${directory}/${slotNames[revision.sequence % 2]}`, json)
+    } catch (error) {
+      // The phones' own error codes differ, and have no screen text.
+      throw error.code === 'NO_SPACE' ? error : createCodedError('IO_FAILED', error.message)
+    }
   }
 
   return { readRevision, writeRevision }

@@ -1,14 +1,13 @@
 // The songs on disk, one directory each. A song enters and leaves the songs directory in one move,
 // so a crash never leaves a partial song there.
+import { createCodedError } from '#core/errors.js'
 import { SONGS_DIRECTORY, getSongDirectory } from '#core/songs/index.js'
+import { createId } from '#core/support/ids.js'
 
+import { removeObsoletePath } from './obsolete-paths.js'
 import { songSchema } from './schema.js'
 import { createSerialQueue } from './serial-queue.js'
 import { createSlotFiles } from './slot-files.js'
-
-// These hold the songs that are being built and the one that is being purged. Neither outlives a launch.
-const STAGING_DIRECTORY = 'staging'
-const PURGE_DIRECTORY = 'purging'
 
 export function createSongRepository (fileSystem) {
   const slotFiles = createSlotFiles(fileSystem, 'song', songSchema)
@@ -17,41 +16,61 @@ export function createSongRepository (fileSystem) {
 
   const resolvePath = (relativePath) => `${fileSystem.documentsDirectory}/${relativePath}`
   const getDirectory = (songId) => resolvePath(getSongDirectory(songId))
-  const getStagingDirectory = (songId) => resolvePath(`${STAGING_DIRECTORY}/${songId}`)
+  // These hold the songs that are being built and the one that is being purged. A launch removes both.
+  const stagingRoot = resolvePath('staging')
+  const purgeDirectory = resolvePath('purging')
+  // Complete songs that have yet to be moved. A launch moves them, so a restore adds all of its songs or none.
+  const commitDirectory = resolvePath('committing')
+
+  async function finishCommit () {
+    for (const { name } of await fileSystem.listDirectory(commitDirectory)) {
+      await fileSystem.movePath(`${commitDirectory}/${name}`, getDirectory(name))
+    }
+    await removeObsoletePath(fileSystem, commitDirectory)
+  }
 
   async function readSong (songId) {
+    let fileNames = null
     try {
-      const fileNames = (await fileSystem.listDirectory(getDirectory(songId))).map(({ name }) => name)
-      const revision = await slotFiles.readRevision(getDirectory(songId), fileNames)
+      fileNames = (await fileSystem.listDirectory(getDirectory(songId))).map(({ name }) => name)
+      const { revision, hasInvalidSlot } = await slotFiles.readRevision(getDirectory(songId), fileNames)
+      // Saving a copied directory's song would overwrite the original.
+      if (revision.content.id !== songId) throw createCodedError('CORRUPT_DOCUMENT', `id is ${revision.content.id}; expected ${songId}`)
       savedRevisions.set(songId, revision)
-      return { songId, song: revision.content, fileNames }
+      return { songId, fileNames, song: revision.content, hasInvalidSlot }
     } catch (error) {
-      return { songId, error }
+      return { songId, fileNames, error }
     }
   }
 
-  /** Resolves with `{ songId, song, fileNames }` or `{ songId, error }` for each song. */
+  /**
+   * Resolves with `{ songId, fileNames, song, hasInvalidSlot }` or `{ songId, fileNames, error }` for each directory.
+   * `fileNames` is null if the directory cannot be listed.
+   */
   async function readSongs () {
-    await fileSystem.removePath(resolvePath(STAGING_DIRECTORY))
-    await fileSystem.removePath(resolvePath(PURGE_DIRECTORY))
+    await removeObsoletePath(fileSystem, stagingRoot)
+    await removeObsoletePath(fileSystem, purgeDirectory)
+    // Songs that cannot be moved yet wait for the next launch, and the others open.
+    await finishCommit().catch(() => {})
     const entries = await fileSystem.listDirectory(resolvePath(SONGS_DIRECTORY))
     return Promise.all(entries.filter(({ isDirectory }) => isDirectory).map(({ name }) => readSong(name)))
   }
 
-  /** Resolves with the directory in which the audio files of a new song are to be put. */
-  async function stageSong (songId) {
-    await fileSystem.makeDirectory(getStagingDirectory(songId))
-    return getStagingDirectory(songId)
+  /** Resolves with a new directory. The audio files of each new song go into its subdirectory `<songId>`. */
+  async function createStagingDirectory () {
+    const stagingDirectory = `${stagingRoot}/${createId()}`
+    await fileSystem.makeDirectory(stagingDirectory)
+    return stagingDirectory
   }
 
-  async function commitStagedSongs (songs) {
+  async function commitStagedSongs (stagingDirectory, songs) {
     await fileSystem.makeDirectory(resolvePath(SONGS_DIRECTORY))
-    // Every write precedes the first move, so that a full disk adds none of the songs.
-    for (const song of songs) await slotFiles.writeRevision(getStagingDirectory(song.id), { sequence: 0, content: song })
-    for (const song of songs) {
-      await fileSystem.movePath(getStagingDirectory(song.id), getDirectory(song.id))
-      savedRevisions.set(song.id, { sequence: 0, content: song })
-    }
+    for (const song of songs) await slotFiles.writeRevision(`${stagingDirectory}/${song.id}`, { sequence: 0, content: song })
+    // An earlier commit that failed halfway still occupies commitDirectory.
+    await finishCommit()
+    await fileSystem.movePath(stagingDirectory, commitDirectory)
+    await finishCommit()
+    for (const song of songs) savedRevisions.set(song.id, { sequence: 0, content: song })
   }
 
   async function saveSong (song) {
@@ -63,18 +82,16 @@ export function createSongRepository (fileSystem) {
   }
 
   async function purgeSong (songId) {
-    const purgeDirectory = resolvePath(PURGE_DIRECTORY)
     await fileSystem.removePath(purgeDirectory)
     await fileSystem.movePath(getDirectory(songId), purgeDirectory)
     savedRevisions.delete(songId)
-    await fileSystem.removePath(purgeDirectory)
+    await removeObsoletePath(fileSystem, purgeDirectory)
   }
 
   return {
     readSongs,
-    stageSong,
-    commitStagedSongs,
-    discardStagedSong: (songId) => fileSystem.removePath(getStagingDirectory(songId)),
+    createStagingDirectory,
+    commitStagedSongs: (stagingDirectory, songs) => runSerially(() => commitStagedSongs(stagingDirectory, songs)),
     /** Writes `song` unless it is the object that was last read or written, or has been purged. */
     saveSong: (song) => runSerially(() => saveSong(song)),
     purgeSong: (songId) => runSerially(() => purgeSong(songId))

@@ -54,6 +54,8 @@ const slice = createSlice({
       removeTakeFromSong(song, take)
       if (song.lastTakeNumber === take.number) song.lastTakeNumber--
     })),
+    /** Ends a recording whose file cannot be repaired. `isMissing` is not stored, so it lasts until the next launch. */
+    markTakeMissing: createSongUpdate(applyToTake((take) => { Object.assign(take, { state: 'complete', isMissing: true }) })),
     /** Trims a take to its sound, or moves one without any below the others. */
     storeSoundBounds: createSongUpdate(applyToTake((take, { soundBounds }, song) => {
       if (soundBounds) Object.assign(take, computeInitialTrim(soundBounds, take.durationMs))
@@ -88,6 +90,6 @@ const slice = createSlice({
 
 export const takesReducer = slice.reducer
 export const {
-  addTake, finishTake, discardEmptyTake, storeSoundBounds, activateTake, activateWholeTake,
+  addTake, finishTake, discardEmptyTake, markTakeMissing, storeSoundBounds, activateTake, activateWholeTake,
   renameTake, setTakeSettings, trimTake, acknowledgeRecoveredTakes, setTakeDeletedAt, removeTake
 } = slice.actions
