@@ -5,6 +5,9 @@ import path from 'node:path'
 
 import { createCodedError } from '#core/errors.js'
 
+// A directory takes one block of the disk.
+const DIRECTORY_BYTE_COUNT = 4096
+
 /** Returns `filePath`, or throws unless it is an absolute path inside `directory`. */
 export function confinePath (directory, filePath) {
   if (path.isAbsolute(filePath) && path.resolve(filePath).startsWith(directory + path.sep)) return filePath
@@ -43,6 +46,11 @@ export function createNodeFileSystem (dataDirectory, getVirtualFreeByteCount) {
     return Promise.all(entries.map((entry) => describeEntry(directory, entry)))
   }
 
+  async function makeDirectory (directory) {
+    if (!existsSync(confine(directory))) await requireFreeSpace(DIRECTORY_BYTE_COUNT)
+    await fs.mkdir(directory, { recursive: true })
+  }
+
   async function movePath (source, destination) {
     if (existsSync(confine(destination))) throw createCodedError('EEXIST', `destination "${destination}" already exists`)
     await fs.rename(confine(source), destination)
@@ -56,7 +64,7 @@ export function createNodeFileSystem (dataDirectory, getVirtualFreeByteCount) {
     writeText,
     hasPath: async (filePath) => existsSync(confine(filePath)),
     listDirectory,
-    makeDirectory: async (directory) => { await fs.mkdir(confine(directory), { recursive: true }) },
+    makeDirectory,
     movePath,
     removePath: async (filePath) => fs.rm(confine(filePath), { recursive: true, force: true }),
     getFreeByteCount

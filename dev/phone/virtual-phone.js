@@ -3,9 +3,11 @@
 import { mkdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
+import { createSerialQueue } from '#core/storage/serial-queue.js'
 import { PROJECT_DIRECTORY } from '#dev/engine/build-addon.js'
 import { createHostEngine } from '#dev/engine/host-engine.js'
 
+import { createAppProcess } from './app-process.js'
 import { createEventSource } from './event-source.js'
 import { createFakeAdService } from './fake-ad-service.js'
 import { createFileDialogServices } from './file-dialogs.js'
@@ -15,20 +17,29 @@ const { version } = JSON.parse(readFileSync(path.join(PROJECT_DIRECTORY, 'packag
 
 export function createVirtualPhone ({ dataDirectory, useSoundCard = false }) {
   const deviceSettings = {}
-
-  async function getVirtualFreeByteCount () {
-    if ((deviceSettings.writableByteCount ?? -1) < 0) return null
-    return (await phone.services.audioEngine.getVirtualDeviceStatus()).writableByteCount
-  }
+  const runSerially = createSerialQueue()
+  let appProcess = createAppProcess()
 
   function createServices () {
+    const engineOptions = { cacheDirectory: path.join(dataDirectory, 'cache', 'engine'), useSoundCard }
+    const audioEngine = appProcess.guardEngine(createHostEngine(engineOptions))
     const fileSystem = createNodeFileSystem(dataDirectory, getVirtualFreeByteCount)
     for (const directory of [fileSystem.documentsDirectory, fileSystem.cacheDirectory]) mkdirSync(directory, { recursive: true })
+    const { documentPicker, share } = createFileDialogServices(fileSystem, phone.dialogs)
     const checkMicrophone = async () => phone.isMicrophoneAllowed
+
+    async function getVirtualFreeByteCount () {
+      if ((deviceSettings.writableByteCount ?? -1) < 0) return null
+      // A closed engine never answers, and the file operation that asks must still end.
+      const status = await Promise.race([audioEngine.getVirtualDeviceStatus(), appProcess.termination])
+      return status?.writableByteCount ?? 0
+    }
+
     return {
-      audioEngine: createHostEngine({ cacheDirectory: path.join(fileSystem.cacheDirectory, 'engine'), useSoundCard }),
-      fileSystem,
-      ...createFileDialogServices(fileSystem, phone.dialogs),
+      audioEngine,
+      fileSystem: appProcess.guardFileService(fileSystem),
+      documentPicker: appProcess.guardFileService(documentPicker),
+      share: appProcess.guardFileService(share),
       permissions: { checkMicrophone, requestMicrophone: checkMicrophone, openSettings: async () => { phone.settingsOpenCount++ } },
       deviceInfo: { getModelId: () => 'Virtual phone', getAppVersion: () => version },
       appState: createEventSource(),
@@ -46,18 +57,24 @@ export function createVirtualPhone ({ dataDirectory, useSoundCard = false }) {
     dialogs: { filesToPick: [], sharedFiles: [], savedFiles: [] },
 
     /** Resolves with the services for a new launch of the app. Files and device settings carry over. */
-    async startServices () {
-      phone.stopServices()
+    startServices: () => runSerially(async () => {
+      await phone.stopServices()
+      appProcess = createAppProcess()
       const services = createServices()
       phone.services = services
       await services.audioEngine.configureVirtualDevice(deviceSettings)
       return services
-    },
+    }),
 
-    stopServices () {
+    /** Force-closes the app, and resolves once it can no longer change any file. */
+    async stopServices () {
+      appProcess.terminate()
       phone.services?.audioEngine.close()
       phone.services = null
+      await appProcess.waitForFileOperations()
     },
+
+    waitForFileOperations: () => appProcess.waitForFileOperations(),
 
     /** `settings` are those of docs/virtual-device.md. The app's own writes share `writableByteCount`. */
     async configureDevice (settings) {

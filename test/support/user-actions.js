@@ -80,7 +80,7 @@ export async function openDemo (app) {
   return app.select(selectOpenSong)
 }
 
-function selectPreRollMs (state) {
+export function selectPreRollMs (state) {
   const { playFromMs, recordPointMs } = planRecording({
     song: selectOpenSong(state),
     positionMs: selectCue(state).positionMs,
