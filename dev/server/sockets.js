@@ -28,6 +28,7 @@ function createControlProcedures (phone) {
     receiveCall,
     pressBack,
     openFileWithApp,
+    getDeviceStatus: () => phone.services.audioEngine.getVirtualDeviceStatus(),
     setIsMicrophoneAllowed (isAllowed) { phone.isMicrophoneAllowed = isAllowed },
     configureDevice (settings) {
       confineEnginePaths(phone.dataDirectory, settings)

@@ -9,8 +9,14 @@ export function registerCleanup (callback) {
   cleanupCallbacks.push(callback)
 }
 
-export async function runCleanups () {
-  while (cleanupCallbacks.length > 0) await cleanupCallbacks.pop()()
+export async function runCleanups (callbacks = cleanupCallbacks) {
+  while (callbacks.length > 0) await callbacks.pop()()
+}
+
+/** Keeps the resources created so far beyond the current test. Returns the function that releases them. */
+export function detachCleanups () {
+  const callbacks = cleanupCallbacks.splice(0)
+  return () => runCleanups(callbacks)
 }
 
 export function createTemporaryDirectory () {

@@ -1,3 +1,3 @@
 import { runCleanups } from './cleanup.js'
 
-afterEach(runCleanups)
+afterEach(() => runCleanups())

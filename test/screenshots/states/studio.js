@@ -1,6 +1,6 @@
 import { createSungPhrase } from '#dev/audio/sung-phrase.js'
 import { getTakeRowPoint, getTuneLanePoint } from '#test/support/browser/timeline.js'
-import { dragFinger, openSongRow, pinchFingers, tapControl } from '#test/support/browser/touch.js'
+import { dragFinger, openSongRow, pinchFingers, tapControl, tapPoint } from '#test/support/browser/touch.js'
 
 import { LONG_TITLE } from '../example-libraries.js'
 import { failEngineCall, holdEngineCall } from '../message-filters.js'
@@ -42,9 +42,8 @@ async function visitSheets (phone) {
   await tapControl(phone, /^Tempo/)
   await phone.captureState('sheet-tempo')
   await tapControl(phone, 'Close')
-  const { x, y } = await getTakeRowPoint(phone, 0.2, { rowIndex: 0, rowCount: 2 })
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' })
-  await phone.page.touchscreen.tap(x, y)
+  await tapPoint(phone, await getTakeRowPoint(phone, 0.2, { rowIndex: 0, rowCount: 2 }))
   await phone.captureState('sheet-take', 'Use whole take')
   await tapControl(phone, 'Play with other takes', 'switch')
   await tapControl(phone, 'Close')

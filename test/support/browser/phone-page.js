@@ -36,8 +36,8 @@ export async function openPhonePage ({ url, browser, dataDirectory }, contextOpt
     // A string, because Jest would rewrite the dynamic import in a function.
     return page.evaluate(`(async (method, args) => {
       const { connectToPhone } = await import('/connection.js')
-      const connection = await connectToPhone('controls')
-      return connection.createRemoteService('phone', [method])[method](...args)
+      window.phoneControls ??= await connectToPhone('controls')
+      return window.phoneControls.createRemoteService('phone', [method])[method](...args)
     })(${JSON.stringify(method)}, ${JSON.stringify(args)})`)
   }
 

@@ -9,7 +9,8 @@ import { chromium } from 'playwright-core'
 import { PROJECT_DIRECTORY } from '#dev/engine/build-addon.js'
 import { createTemporaryDirectory, registerCleanup } from '#test/support/cleanup.js'
 
-async function startServer (dataDirectory, nodeEnvironment) {
+/** Resolves with the preview's URL. */
+export async function startPreviewServer (dataDirectory, nodeEnvironment = 'development') {
   const args = [path.join(PROJECT_DIRECTORY, 'dev/start-preview.js'), '--port', '0', '--data', dataDirectory, '--virtual-device']
   const server = spawn(process.execPath, args, { stdio: ['ignore', 'pipe', 'inherit'], env: { ...process.env, NODE_ENV: nodeEnvironment } })
   const exit = once(server, 'exit')
@@ -33,7 +34,7 @@ async function launchChromium () {
 }
 
 /** Resolves with `{ url, browser, dataDirectory }`. Both processes end with the current test. */
-export async function startPreview ({ dataDirectory = createTemporaryDirectory(), nodeEnvironment = 'development' } = {}) {
-  const [url, browser] = await Promise.all([startServer(dataDirectory, nodeEnvironment), launchChromium()])
+export async function startPreview ({ dataDirectory = createTemporaryDirectory(), nodeEnvironment } = {}) {
+  const [url, browser] = await Promise.all([startPreviewServer(dataDirectory, nodeEnvironment), launchChromium()])
   return { url, browser, dataDirectory }
 }

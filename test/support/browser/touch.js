@@ -11,6 +11,10 @@ export function tapControl ({ page }, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last().tap()
 }
 
+export function tapPoint ({ page }, { x, y }) {
+  return page.touchscreen.tap(x, y)
+}
+
 /** Moves one finger along each of `strokes`, `{ from, to }`, at the same time. */
 export async function moveFingers ({ session }, strokes, { restMs = REST_MS, isReleased = true } = {}) {
   const sendTouch = (type, fraction) => session.send('Input.dispatchTouchEvent', {

@@ -29,7 +29,7 @@ export function Timeline ({ playheadMs, isBeatOnly, onTakePress, onTakeListPress
     [width, height, scene.rowCount, isBeatOnly]
   )
   return (
-    <View style={isBeatOnly ? styles.beatOnlyTimeline : styles.timeline} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View testID='timeline' style={isBeatOnly ? styles.beatOnlyTimeline : styles.timeline} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {width > 0 && (
         <>
           <ErrorBoundary renderFallback={renderFallback}>

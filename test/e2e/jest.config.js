@@ -1,0 +1,3 @@
+import { createNodeProject } from '../support/node-project.js'
+
+export default { ...createNodeProject('e2e'), globalSetup: '<rootDir>/test/e2e/bundle-libraries.js' }
