@@ -21,6 +21,8 @@ add_library(truetake_core STATIC ${CORE_SOURCES})
 target_include_directories(truetake_core PUBLIC ${ENGINE_DIRECTORY}/src)
 target_compile_features(truetake_core PUBLIC cxx_std_20)
 target_link_libraries(truetake_core PUBLIC truetake_libraries Threads::Threads)
+# r8brain converts its FFT buffers between double and float in place.
+set_source_files_properties(${ENGINE_DIRECTORY}/src/dsp/resampler.cpp PROPERTIES COMPILE_OPTIONS -fno-strict-aliasing)
 
 set_target_properties(truetake_libraries truetake_core PROPERTIES
   POSITION_INDEPENDENT_CODE ON C_VISIBILITY_PRESET hidden CXX_VISIBILITY_PRESET hidden)

@@ -1,6 +1,8 @@
 #define MINIAUDIO_IMPLEMENTATION
 // The default 16-bit output would clip a loud MP3, whose decoded peaks exceed full scale.
 #define MA_DR_MP3_FLOAT_OUTPUT
+// Without this, silence in an 8-bit file is decoded with a DC offset.
+#define MA_DR_WAV_LIBSNDFILE_COMPAT
 #include "miniaudio-library.h"
 
 #include "mp3-packet-decoder.h"

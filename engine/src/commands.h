@@ -12,7 +12,7 @@ struct EngineContext {
   EngineContext(Platform hostPlatform, EventSink eventSink)
       : platform(std::move(hostPlatform)),
         emitEvent(std::move(eventSink)),
-        pcmCache(platform.cacheDirectory, *platform.systemCodec) {}
+        pcmCache(platform.cacheDirectory, *platform.systemCodec, platform.threadCount) {}
 
   Platform platform;
   EventSink emitEvent;

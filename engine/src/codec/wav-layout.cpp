@@ -1,5 +1,6 @@
 #include "codec/wav-layout.h"
 
+#include <algorithm>
 #include <bit>
 #include <cstddef>
 #include <cstring>
@@ -22,6 +23,7 @@ struct ChunkHeader {
   char id[4];
   uint32_t byteCount;
 };
+constexpr int64_t kChunkHeaderByteCount = sizeof(ChunkHeader);
 
 struct FormatChunk {
   uint16_t tag;
@@ -66,33 +68,50 @@ std::optional<WavLayout> readFormatChunk(const File& file, int64_t offset) {
   return layout;
 }
 
+bool isChunkAt(const File& file, int64_t offset) {
+  ChunkHeader header = {};
+  file.readBytes(offset, &header, sizeof header);
+  const auto isPrintable = [](char character) { return character >= ' ' && character <= '~'; };
+  const int64_t endOffset = offset + kChunkHeaderByteCount + header.byteCount;
+  return std::all_of(std::begin(header.id), std::end(header.id), isPrintable) &&
+         endOffset <= file.getByteCount();
+}
+
+// A data size of 0 usually means that the writer never filled it in. It is true only if the RIFF size was
+// filled in and no samples follow.
+bool isDataEmpty(const File& file, int64_t riffByteCount, int64_t dataOffset) {
+  const int64_t fileByteCount = file.getByteCount();
+  return kChunkHeaderByteCount + riffByteCount == fileByteCount &&
+         (dataOffset == fileByteCount || isChunkAt(file, dataOffset));
+}
+
 }  // namespace
 
 std::optional<WavLayout> readWavLayout(const File& file) {
   CanonicalHeader fileHeader = {};
   file.readBytes(0, &fileHeader, sizeof fileHeader);
   if (!hasId(fileHeader.riffHeader.id, "RIFF") || !hasId(fileHeader.waveId, "WAVE")) return std::nullopt;
-  const int64_t fileByteCount = file.getByteCount();
-  const bool isFinished = fileHeader.riffHeader.byteCount == fileByteCount - int64_t{sizeof(ChunkHeader)};
 
   std::optional<WavLayout> layout;
   int64_t offset = offsetof(CanonicalHeader, formatHeader);
   for (int chunkIndex = 0; chunkIndex < kMaxChunkCount; ++chunkIndex) {
     ChunkHeader header;
     if (file.readBytes(offset, &header, sizeof header) < sizeof header) break;
-    offset += sizeof header;
+    offset += kChunkHeaderByteCount;
     const int64_t declaredByteCount = header.byteCount;
     if (hasId(header.id, "fmt ")) layout = readFormatChunk(file, offset);
     if (hasId(header.id, "data") && layout) {
-      const int64_t presentByteCount = fileByteCount - offset;
-      layout->isComplete = declaredByteCount <= presentByteCount && (declaredByteCount > 0 || isFinished);
+      const int64_t presentByteCount = file.getByteCount() - offset;
+      layout->isComplete = declaredByteCount > 0 ? declaredByteCount <= presentByteCount
+                                                 : isDataEmpty(file, fileHeader.riffHeader.byteCount, offset);
       layout->dataOffset = offset;
       layout->frameCount =
           (layout->isComplete ? declaredByteCount : presentByteCount) / layout->getBytesPerFrame();
       return layout;
     }
-    // Chunks are padded to an even size.
-    offset += declaredByteCount + declaredByteCount % 2;
+    offset += declaredByteCount;
+    // A chunk of odd size is followed by a pad byte, which some writers omit.
+    if (declaredByteCount % 2 == 1 && !isChunkAt(file, offset)) ++offset;
   }
   return std::nullopt;
 }

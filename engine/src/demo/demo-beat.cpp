@@ -19,7 +19,7 @@ constexpr float kBeatPeak = 0.708f;
 // One character for each step: a velocity from 1 to 9, or a rest.
 // clang-format off
 constexpr std::string_view kKickPattern      = "9.....7...9.....9..6....8.8.....";
-constexpr std::string_view kSnarePattern     = "....9.......9.......9..2....9..3";
+constexpr std::string_view kSnarePattern     = "....9.......9.......9..2....9...";
 constexpr std::string_view kClosedHatPattern = "9.6.9.649.6.9...9.6.9.6.94649.65";
 constexpr std::string_view kOpenHatPattern   = "..............9.................";
 // clang-format on
@@ -58,9 +58,9 @@ std::vector<float> createDemoBeat() {
   std::vector<float> frames(2 * kStepCount * kStepFrameCount);
   const double stepDuration = static_cast<double>(kStepFrameCount) / kDemoSampleRate;
   addDrum(frames, createKick(), kKickPattern, 1, 0);
-  addDrum(frames, createSnare(), kSnarePattern, 0.75f, -0.05f);
-  addDrum(frames, createHiHat(0.4 * stepDuration), kClosedHatPattern, 0.22f, 0.3f);
-  addDrum(frames, createHiHat(2 * stepDuration), kOpenHatPattern, 0.18f, -0.3f);
+  addDrum(frames, createSnare(), kSnarePattern, 0.7f, -0.05f);
+  addDrum(frames, createHiHat(0.4 * stepDuration), kClosedHatPattern, 0.3f, 0.3f);
+  addDrum(frames, createHiHat(2 * stepDuration), kOpenHatPattern, 0.22f, -0.3f);
   for (const BassNote& note : kBassLine) {
     const double frequencyHz = kBassRootHz * std::exp2(note.semitonesAboveRoot / 12.0);
     addSound(frames, createBassNote(frequencyHz, note.stepCount * stepDuration), note.step, 0.3f, 0);

@@ -3,6 +3,8 @@
 
 #include <random>
 
+#include "dsp/biquad.h"
+
 namespace truetake {
 namespace {
 
@@ -16,29 +18,22 @@ double computeSweep(double time, double startHz, double endHz, double timeConsta
                      (startHz - endHz) * timeConstant * (1 - computeDecay(time, timeConstant)));
 }
 
-// Repeatable white noise through a state-variable band-pass filter with unity gain at its centre.
+// Repeatable white noise through a band-pass filter.
 class BandNoise {
  public:
-  BandNoise(double centreHz, double qualityFactor)
-      : integratorGain_(std::tan(std::numbers::pi * centreHz / kDemoSampleRate)),
-        damping_(1 / qualityFactor),
-        generator_(static_cast<unsigned>(centreHz)) {}
+  BandNoise(double centreHz, double quality)
+      : generator_(static_cast<unsigned>(centreHz)),
+        filter_({.frequencyHz = centreHz, .quality = quality, .bandGain = 1}, kDemoSampleRate) {}
 
   double getNextSample() {
-    const double input = 2.0 * generator_() / std::minstd_rand::max() - 1;
-    const double band = (integratorGain_ * (input - lowState_) + bandState_) /
-                        (1 + integratorGain_ * (integratorGain_ + damping_));
-    bandState_ = 2 * band - bandState_;
-    lowState_ += 2 * integratorGain_ * band;
-    return damping_ * band;
+    auto sample = static_cast<float>(2.0 * generator_() / std::minstd_rand::max() - 1);
+    filter_.filterSamples(&sample, 1);
+    return sample;
   }
 
  private:
-  double integratorGain_;
-  double damping_;
   std::minstd_rand generator_;
-  double bandState_ = 0;
-  double lowState_ = 0;
+  Biquad filter_;
 };
 
 }  // namespace
@@ -62,7 +57,7 @@ Sound createSnare() {
     // Three hands, 11 ms apart; the last one rings on as the room.
     const double clapLevel =
         computeDecay(time, 0.004) + computeDecay(time - 0.011, 0.004) + computeDecay(time - 0.022, 0.08);
-    return std::tanh(0.8 * shell + wires + 1.6 * clapLevel * clapNoise.getNextSample());
+    return std::tanh(1.1 * shell + 1.4 * wires + 2.4 * clapLevel * clapNoise.getNextSample());
   });
 }
 

@@ -15,7 +15,7 @@ constexpr double kStopBandAttenuationDb = 120;
 
 // r8brain measures the transition band from the −3 dB point to the Nyquist frequency.
 double getTransitionBandPercent(Resampler::Profile profile) {
-  return profile == Resampler::Profile::LowLatency ? 14 : 3;
+  return profile == Resampler::Profile::LowLatency ? 14 : 5;
 }
 
 }  // namespace

@@ -18,7 +18,7 @@ class Resampler {
   enum class Profile {
     // Flat to 80 % of the lower Nyquist frequency, with a lag of 5 to 17 ms, longer at lower rates.
     LowLatency,
-    // Flat to 95 %, with four times that lag.
+    // Flat to 92 %, with about four times that lag.
     FullBandwidth,
   };
 
