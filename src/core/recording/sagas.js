@@ -9,7 +9,7 @@ import { selectMixGraph } from '#core/mix/index.js'
 import { pauseAndGetPositionMs, seekPlayback, selectActiveLoop } from '#core/playback/index.js'
 import { getPassPathPrefix, openSong, selectOpenSong, selectOpenSongId } from '#core/songs/index.js'
 import { getUsableByteCount, selectAbsolutePath } from '#core/storage/index.js'
-import { selectIsSongReady } from '#core/studio/index.js'
+import { finishPreparation, selectIsSongReady } from '#core/studio/index.js'
 import { createTake, removeTake } from '#core/takes/index.js'
 
 import { captureTake } from './capture.js'
@@ -83,5 +83,6 @@ export function * watchRecording () {
 export function * watchRecordingConditions () {
   yield takeEvery(openMicrophoneSettings.match, openSystemSettings)
   yield takeEvery(matchAppState('active'), recheckMicrophonePermission)
-  yield takeEvery([openSong.match, finishRecording.match, removeTake.match, matchAppState('active')], refreshRecordableMs)
+  // Preparing a compressed beat can take hundreds of megabytes of the cache.
+  yield takeEvery([openSong.match, finishPreparation.match, finishRecording.match, removeTake.match, matchAppState('active')], refreshRecordableMs)
 }

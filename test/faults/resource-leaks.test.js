@@ -1,0 +1,56 @@
+import { readdirSync } from 'node:fs'
+import { setFlagsFromString } from 'node:v8'
+import { runInNewContext } from 'node:vm'
+
+import { closeSong } from '#core/songs/index.js'
+import { launchTestApp } from '#test/support/test-app.js'
+import { openNewSong, openStudio, recordTake, tuneTake } from '#test/support/user-actions.js'
+
+import { expectPlaybackToEnd } from './support/assertions.js'
+import { IS_STRESS_RUN } from './support/scale.js'
+import { writeMp3Beat } from './support/scenarios.js'
+
+const BEAT_DURATION_MS = IS_STRESS_RUN ? 15 * 60000 : 20000
+const PLAY_COUNT = IS_STRESS_RUN ? 50 : 10
+// Thread pools and allocator arenas reach their size in the first rounds.
+const WARM_UP_PLAY_COUNT = 3
+const MAX_MEMORY_GROWTH_BYTE_COUNT = 16e6
+
+setFlagsFromString('--expose-gc')
+const collectGarbage = runInNewContext('gc')
+
+function measureResources () {
+  collectGarbage()
+  return {
+    residentByteCount: process.memoryUsage.rss(),
+    threadCount: readdirSync('/proc/self/task').length,
+    descriptorCount: readdirSync('/proc/self/fd').length
+  }
+}
+
+async function playRepeatedly (app, song, playCount) {
+  for (let playIndex = 0; playIndex < playCount; playIndex++) {
+    await openStudio(app, song)
+    await expectPlaybackToEnd(app)
+    app.dispatch(closeSong())
+  }
+}
+
+// Only Linux has /proc.
+const testOnLinux = process.platform === 'linux' ? test : test.skip
+
+testOnLinux(`memory, threads and descriptors stay flat while a song is opened and played ${PLAY_COUNT} times`, async () => {
+  const app = await launchTestApp()
+  const song = await openNewSong(app, { beatPath: writeMp3Beat(BEAT_DURATION_MS) })
+  await tuneTake(app, await recordTake(app))
+  await app.phone.configureDevice({ clockSpeed: 1000, framesPerCallback: 4096 })
+  await playRepeatedly(app, song, WARM_UP_PLAY_COUNT)
+
+  const before = measureResources()
+  await playRepeatedly(app, song, PLAY_COUNT)
+  const after = measureResources()
+
+  expect(after.residentByteCount - before.residentByteCount).toBeLessThan(MAX_MEMORY_GROWTH_BYTE_COUNT)
+  expect(after.threadCount).toBeLessThanOrEqual(before.threadCount)
+  expect(after.descriptorCount).toBeLessThanOrEqual(before.descriptorCount)
+})
