@@ -9,7 +9,7 @@
 namespace truetake {
 
 // Offsets from the cursor. A frame written at writeOffset appears at readOffset after the line's delay, and
-// at readOffset − 1 one frame later. Four frames may be read and written at a time.
+// at readOffset − 1 one frame later.
 struct DelayLine {
   size_t readOffset = 0;
   size_t writeOffset = 0;
@@ -20,7 +20,8 @@ class DelayMemory {
   // Add every line before the first block.
   DelayLine addLine(size_t delayFrameCount) {
     const size_t readOffset = usedFrameCount_ + 1;
-    usedFrameCount_ = readOffset + delayFrameCount + 4;
+    // The gap after a line lets it run one block ahead of the next.
+    usedFrameCount_ = readOffset + delayFrameCount + kMixBlockFrameCount;
     samples_.resize(2 * usedFrameCount_ + kMixBlockFrameCount);
     return {.readOffset = readOffset, .writeOffset = readOffset + delayFrameCount};
   }

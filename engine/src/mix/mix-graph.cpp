@@ -88,7 +88,9 @@ MixGraph parseMixGraph(const Argument& graph, PcmCache& pcmCache, const Job& job
 
   const double muteFromMs =
       vocal["muteFromMs"].getOptionalNumber(-kMaxSongPositionMs, kMaxSongPositionMs, kMaxSongPositionMs);
-  result.vocalEndFrame = std::min(result.frameCount, convertMsToFrames(muteFromMs, sampleRate));
+  result.vocalEndFrame = convertMsToFrames(muteFromMs, sampleRate);
+  // The reverb never decays to exactly 0 by itself.
+  if (tailFrameCount > 0) result.vocalEndFrame = std::min(result.vocalEndFrame, result.frameCount);
   return result;
 }
 

@@ -8,8 +8,8 @@ namespace truetake {
 namespace {
 
 constexpr double kCrossfadeMs = 10;
-// A shorter crossfade is heard as a click.
-constexpr double kMinCrossfadeMs = 2;
+// One period of the lowest voice, 65 Hz.
+constexpr double kMaxPitchPeriodMs = 16;
 // The two sides of a join are rounded to frames separately.
 constexpr int64_t kJoinToleranceFrames = 1;
 
@@ -23,16 +23,6 @@ void assignEdgeFades(MixSegment& segment, int sampleRate) {
   const int64_t fadeFrameCount = convertMsToFrames(kEdgeFadeMs, sampleRate);
   segment.fadeIn = {startFrame, startFrame + fadeFrameCount};
   segment.fadeOut = {endFrame - fadeFrameCount, endFrame};
-}
-
-// Centres the crossfade on the join, then moves and shortens it to lie where both files have audio.
-FrameRange findCrossfadeRange(const MixSegment& outgoing, const MixSegment& incoming, int sampleRate) {
-  const FrameRange overlap{incoming.fileStartFrame, getFileEndFrame(outgoing)};
-  const int64_t frameCount = convertMsToFrames(kCrossfadeMs, sampleRate);
-  if (overlap.getFrameCount() <= frameCount) return overlap;
-  const int64_t startFrame = std::clamp(incoming.fadeIn.startFrame - frameCount / 2, overlap.startFrame,
-                                        overlap.endFrame - frameCount);
-  return {startFrame, startFrame + frameCount};
 }
 
 // A negative correlation counts as 0, because compensating for it would need an unbounded gain.
@@ -49,11 +39,23 @@ float measureCorrelation(const MixSegment& first, const MixSegment& second, Fram
                     1.0f);
 }
 
-void assignCrossfade(MixSegment& outgoing, MixSegment& incoming, int sampleRate) {
-  const FrameRange range = findCrossfadeRange(outgoing, incoming, sampleRate);
-  if (range.getFrameCount() < convertMsToFrames(kMinCrossfadeMs, sampleRate)) return;
+void assignCrossfade(MixSegment& outgoing, MixSegment& incoming, FrameRange range) {
   outgoing.fadeOut = incoming.fadeIn = range;
   outgoing.fadeOutCorrelation = incoming.fadeInCorrelation = measureCorrelation(outgoing, incoming, range);
+}
+
+// Returns `segment` delayed by at least the length of `range`, such that the two are in phase within it.
+MixSegment createContinuation(const MixSegment& segment, FrameRange range, int sampleRate) {
+  MixSegment continuation = segment;
+  const int64_t minStartFrame = segment.fileStartFrame + range.getFrameCount() + kJoinToleranceFrames;
+  std::vector<float> correlations;
+  for (int64_t delay = 0; delay < convertMsToFrames(kMaxPitchPeriodMs, sampleRate); ++delay) {
+    continuation.fileStartFrame = minStartFrame + delay;
+    correlations.push_back(measureCorrelation(segment, continuation, range));
+  }
+  continuation.fileStartFrame =
+      minStartFrame + (std::max_element(correlations.begin(), correlations.end()) - correlations.begin());
+  return continuation;
 }
 
 struct Join {
@@ -85,7 +87,27 @@ void assignSegmentFades(std::vector<MixSegment>& segments, int sampleRate) {
   std::erase_if(segments, [](const MixSegment& segment) {
     return segment.fadeOut.endFrame <= segment.fadeIn.startFrame;
   });
-  for (const Join& join : findJoins(segments)) assignCrossfade(*join.outgoing, *join.incoming, sampleRate);
+
+  const int64_t fadeFrameCount = convertMsToFrames(kCrossfadeMs, sampleRate);
+  std::vector<MixSegment> continuations;
+  for (const auto& [outgoing, incoming] : findJoins(segments)) {
+    // The crossfade must lie where both files have audio.
+    const int64_t minStartFrame = incoming->fileStartFrame;
+    const int64_t maxStartFrame = getFileEndFrame(*outgoing) - fadeFrameCount;
+    if (minStartFrame <= maxStartFrame) {
+      const int64_t startFrame =
+          std::clamp(incoming->fadeIn.startFrame - fadeFrameCount / 2, minStartFrame, maxStartFrame);
+      assignCrossfade(*outgoing, *incoming, {startFrame, startFrame + fadeFrameCount});
+    } else {
+      // The files do not overlap, so the outgoing one is extended by a repeat of its last pitch periods.
+      const FrameRange lastRange{minStartFrame - fadeFrameCount, minStartFrame};
+      MixSegment& continuation =
+          continuations.emplace_back(createContinuation(*outgoing, lastRange, sampleRate));
+      assignCrossfade(*outgoing, continuation, lastRange);
+      assignCrossfade(continuation, *incoming, {minStartFrame, minStartFrame + fadeFrameCount});
+    }
+  }
+  segments.insert(segments.end(), continuations.begin(), continuations.end());
 }
 
 }  // namespace truetake
