@@ -34,19 +34,22 @@ Chroma standardizeChroma(Chroma chroma) {
 }  // namespace
 
 // The circular mean of each peak's distance from a semitone.
-double estimateTuningOffset(std::span<const PitchHistogram> histograms) {
+ReferenceTuning estimateReferenceTuning(std::span<const PitchHistogram> histograms) {
   const PitchHistogram weights = sumHistograms(histograms);
   std::complex<double> sum;
   for (size_t bin = 0; bin < weights.size(); ++bin)
     sum += std::polar<double>(weights[bin], kRadiansPerSemitone * convertBinToSemitones(bin));
-  return std::arg(sum) / kRadiansPerSemitone;
+  const double totalWeight = std::accumulate(weights.begin(), weights.end(), 0.0);
+  if (totalWeight == 0) return {};
+  return {.offsetSemitones = std::arg(sum) / kRadiansPerSemitone,
+          .concentration = std::abs(sum) / totalWeight};
 }
 
-Chroma computeChroma(std::span<const PitchHistogram> histograms, double tuningOffset) {
+Chroma computeChroma(std::span<const PitchHistogram> histograms, double offsetSemitones) {
   const PitchHistogram weights = sumHistograms(histograms);
   Chroma chroma = {};
   for (size_t bin = 0; bin < weights.size(); ++bin) {
-    const double semitones = convertBinToSemitones(bin) - tuningOffset;
+    const double semitones = convertBinToSemitones(bin) - offsetSemitones;
     const size_t pitchClass =
         static_cast<size_t>(std::lround(semitones + kPitchClassCount)) % kPitchClassCount;
     // A peak midway between two semitones counts for neither.

@@ -8,10 +8,16 @@ namespace truetake {
 // Index 0 is C.
 using Chroma = std::array<double, kPitchClassCount>;
 
-// Returns how far the music is tuned from A4 at 440 Hz, from −0.5 to 0.5 semitones.
-double estimateTuningOffset(std::span<const PitchHistogram> histograms);
+struct ReferenceTuning {
+  // How far the music is from A4 at 440 Hz, from −0.5 to 0.5.
+  double offsetSemitones = 0;
+  // 1 if every peak lies on a semitone of that tuning, and near 0 if the peaks lie anywhere.
+  double concentration = 0;
+};
 
-Chroma computeChroma(std::span<const PitchHistogram> histograms, double tuningOffset);
+ReferenceTuning estimateReferenceTuning(std::span<const PitchHistogram> histograms);
+
+Chroma computeChroma(std::span<const PitchHistogram> histograms, double offsetSemitones);
 
 // Pearson's correlation with `profile` transposed up to `tonic`, or 0 if `chroma` is flat.
 double correlateChroma(const Chroma& chroma, const Chroma& profile, size_t tonic);

@@ -26,6 +26,9 @@ constexpr double kMinorLogOdds = 0.6;
 // The log-odds that the music has no key. They exceed those of any key whose correlations are below about
 // 0.7, as for drums alone.
 constexpr double kNoKeyLogOdds = 9.3;
+// Below this, the peaks hardly prefer semitones and can match a key only by chance, so the log-odds of
+// every key shrink in proportion.
+constexpr double kMinTunedConcentration = 0.12;
 
 std::span<const PitchHistogram> findOpening(std::span<const PitchHistogram> histograms) {
   while (!histograms.empty() && histograms.front() == PitchHistogram{}) histograms = histograms.subspan(1);
@@ -35,9 +38,10 @@ std::span<const PitchHistogram> findOpening(std::span<const PitchHistogram> hist
 }  // namespace
 
 std::vector<KeyCandidate> rankKeys(std::span<const PitchHistogram> histograms) {
-  const double tuningOffset = estimateTuningOffset(histograms);
-  const Chroma wholeFileChroma = computeChroma(histograms, tuningOffset);
-  const Chroma openingChroma = computeChroma(findOpening(histograms), tuningOffset);
+  const ReferenceTuning tuning = estimateReferenceTuning(histograms);
+  const double evidenceScale = std::min(1.0, tuning.concentration / kMinTunedConcentration);
+  const Chroma wholeFileChroma = computeChroma(histograms, tuning.offsetSemitones);
+  const Chroma openingChroma = computeChroma(findOpening(histograms), tuning.offsetSemitones);
   const double noKeyOddsPerKey = std::exp(kNoKeyLogOdds) / (2 * kPitchClassCount);
 
   std::vector<KeyCandidate> keys;
@@ -48,7 +52,7 @@ std::vector<KeyCandidate> rankKeys(std::span<const PitchHistogram> histograms) {
       const double logOdds = kWholeFileWeight * correlateChroma(wholeFileChroma, profile, tonic) +
                              kOpeningWeight * correlateChroma(openingChroma, profile, tonic) +
                              (isMinor ? kMinorLogOdds : 0);
-      const double odds = std::exp(logOdds) + noKeyOddsPerKey;
+      const double odds = std::exp(evidenceScale * logOdds) + noKeyOddsPerKey;
       keys.push_back({.tonic = tonic, .isMinor = isMinor, .probability = odds});
       totalOdds += odds;
     }

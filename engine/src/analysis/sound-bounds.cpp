@@ -34,6 +34,8 @@ constexpr double kBackgroundMarginDb = 3;
 // A shorter stretch before the voice could be all consonant, so only silence is trimmed from it.
 constexpr size_t kMinBackgroundHopCount = 300 / kHopMs;
 constexpr double kSilenceThresholdDb = -80;
+// A click this near to the voice is a plosive, such as a final "t" after its closure.
+constexpr size_t kPlosiveHopCount = 150 / kHopMs;
 // A breath can end this long before the phrase.
 constexpr size_t kMaxGapHopCount = 300 / kHopMs;
 // Limits how much bleed can be mistaken for a breath or a decay.
@@ -92,7 +94,8 @@ size_t extendStartHop(LevelSpan levels, size_t voiceHop) {
   for (size_t distance = 1; distance <= std::min(voiceHop, kMaxExtensionHopCount); ++distance) {
     const size_t hop = voiceHop - distance;
     if (startHop - hop > kMaxGapHopCount + kMinSoundHopCount) break;
-    const double level = hop + 1 == startHop ? levels[hop] : getSustainedLevel(levels, hop);
+    const double level =
+        hop + 1 == startHop || distance <= kPlosiveHopCount ? levels[hop] : getSustainedLevel(levels, hop);
     if (level > thresholdDb) startHop = hop;
   }
   return startHop;
