@@ -6,7 +6,7 @@ import {
 import { selectSongLengthMs } from '#core/mix/index.js'
 import { selectIsPlaying } from '#core/playback/index.js'
 import { saveFile, shareFile } from '#core/sharing/index.js'
-import { selectOpenSong } from '#core/songs/index.js'
+import { closeSong, selectOpenSong } from '#core/songs/index.js'
 import { getTakeReference } from '#core/takes/index.js'
 import { applyTune } from '#core/tuning/index.js'
 import { holdEngineCall } from '#test/faults/support/scenarios.js'
@@ -104,12 +104,12 @@ describe('the full mix', () => {
     expect(await exportPitchCents(app)).toBe(TUNED_CENTS)
   })
 
-  test('can be cancelled while it waits for a render', async () => {
+  test.each([['Cancel', cancelExport], ['closing the song', closeSong]])('stops waiting for a render after %s', async (description, createAction) => {
     const { app, take } = await launchWithSharpTake()
     holdEngineCall(app, 'renderTune')
     app.dispatch(applyTune({ ...getTakeReference(take), settings: HARD_TUNE }))
     const outcome = exportSong(app)
-    app.dispatch(cancelExport())
+    app.dispatch(createAction())
     expect((await outcome).status).toBe('idle')
   })
 

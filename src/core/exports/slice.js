@@ -1,5 +1,7 @@
 import { createAction, createSlice } from '@reduxjs/toolkit'
 
+import { closeSong } from '#core/songs/index.js'
+
 // `status` is idle, exporting, finished or failed.
 const IDLE_FIELDS = { status: 'idle', progress: 0, isCancelled: false, report: null, error: null }
 
@@ -16,7 +18,8 @@ const slice = createSlice({
     failExport: (state, { payload: error }) => ({ ...state, status: 'failed', error }),
     resetExport: (state) => ({ ...state, ...IDLE_FIELDS }),
     closeExportReport: (state) => ({ ...state, ...IDLE_FIELDS })
-  }
+  },
+  extraReducers: (builder) => builder.addCase(closeSong, (state) => { state.isCancelled = state.status === 'exporting' })
 })
 
 export const requestExport = createAction('exports/requestExport')
