@@ -5,8 +5,8 @@
 
 #include <algorithm>
 #include <cerrno>
+#include <condition_variable>
 #include <mutex>
-#include <thread>
 
 #include "support/file.h"
 
@@ -15,6 +15,7 @@ namespace {
 
 // Guards activeDisk and the members of every VirtualDisk.
 std::mutex diskMutex;
+std::condition_variable stallChanged;
 VirtualDisk* activeDisk = nullptr;
 thread_local bool isBypassed = false;
 
@@ -31,6 +32,7 @@ VirtualDisk::Bypass::~Bypass() {
 VirtualDisk::~VirtualDisk() {
   const std::lock_guard lock(diskMutex);
   if (activeDisk == this) activeDisk = nullptr;
+  stallChanged.notify_all();
 }
 
 void VirtualDisk::setWritableByteCount(int64_t byteCount) {
@@ -48,6 +50,7 @@ void VirtualDisk::stallWrites(std::chrono::milliseconds duration) {
   const std::lock_guard lock(diskMutex);
   stallEndTime_ = std::chrono::steady_clock::now() + duration;
   activateDisk();
+  stallChanged.notify_all();
 }
 
 void VirtualDisk::activateDisk() {
@@ -57,11 +60,10 @@ void VirtualDisk::activateDisk() {
 
 ssize_t VirtualDisk::writeBytes(int descriptor, const void* bytes, size_t byteCount, off_t offset) {
   std::unique_lock lock(diskMutex);
-  if (activeDisk && !isBypassed) {
+  while (activeDisk && !isBypassed && std::chrono::steady_clock::now() < activeDisk->stallEndTime_) {
+    // A copy, because the disk may be destroyed during the wait.
     const auto stallEndTime = activeDisk->stallEndTime_;
-    lock.unlock();
-    std::this_thread::sleep_until(stallEndTime);
-    lock.lock();
+    stallChanged.wait_until(lock, stallEndTime);
   }
   if (!activeDisk || isBypassed || activeDisk->writableByteCount_ == kNoLimit) {
     lock.unlock();

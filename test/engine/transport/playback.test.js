@@ -62,11 +62,12 @@ test('keeps its timing through underruns', async () => {
     await advanceClock(audioEngine, clockMs += durationMs)
     return await getDropoutCount() - previousCount
   }
-  await waitUntil(async () => await countDropoutsInNext(1000) > 0)
-  await waitUntil(async () => await countDropoutsInNext(50) === 0)
+  await waitUntil(async () => await countDropoutsInNext(400) > 0)
+  // These steps run at about real time, so the render thread catches up.
+  await waitUntil(async () => await countDropoutsInNext(10) === 0)
   await audioEngine.pausePlayback()
 
-  const [played, expected] = [outputCapturePath, graph.beat.path].map((path) => sliceMs(readSamples(path), clockMs - 50, clockMs))
+  const [played, expected] = [outputCapturePath, graph.beat.path].map((path) => sliceMs(readSamples(path), clockMs - 10, clockMs))
   expect(measureMaxDifference(played, expected)).toBe(0)
 })
 

@@ -7,7 +7,7 @@ import { waitForEvent } from '#test/support/test-engine.js'
 import { NO_CLOCK_LIMIT, advanceClock, removeClockLimit } from '#test/support/virtual-device.js'
 import { writeWav } from '#test/support/wav-file.js'
 
-import { SAMPLE_RATE, createBeatGraph, readSamples, startTake } from './transport-support.js'
+import { SAMPLE_RATE, createBeatGraph, readSamples, startTake, waitForRecordedMs } from './transport-support.js'
 
 const FAULT_TIME_MS = 1000
 
@@ -72,10 +72,12 @@ test.each([
   expect(measureMaxDifference(readSamples(path), readSamples(microphonePath))).toBe(0)
 })
 
-test('writes the audio that waits for a stalled disk before stopRecording resolves', async () => {
+test('keeps capturing and metering through 20 s in which no write completes', async () => {
   const take = await startTake()
-  await take.audioEngine.injectDeviceFault({ type: 'diskStall', durationMs: 1000 })
+  await take.audioEngine.injectDeviceFault({ type: 'diskStall', durationMs: 60000 })
   await advanceClock(take.audioEngine, 20000)
+  await waitForRecordedMs(take, 20000)
+  await take.audioEngine.injectDeviceFault({ type: 'diskStall', durationMs: 0 })
   expect(await take.audioEngine.stopRecording()).toMatchObject({ frameCount: 20 * SAMPLE_RATE })
 })
 

@@ -49,9 +49,9 @@ export async function startPlayback (graph, { settings, options } = {}) {
 }
 
 /** Like `startPlayback`, with the take's `path`. */
-export async function startTake ({ settings, options } = {}) {
+export async function startTake ({ settings, options, sampleRate = SAMPLE_RATE } = {}) {
   const take = { ...await createPausedEngine(settings, 'recordingEnd'), path: createTemporaryPath('take.wav') }
-  await take.audioEngine.startRecording(take.path, SAMPLE_RATE, options)
+  await take.audioEngine.startRecording(take.path, sampleRate, options)
   return take
 }
 
