@@ -7,10 +7,13 @@
 #include "analysis/tempo-estimator.h"
 #include "commands.h"
 #include "dsp/units.h"
+#include "support/engine-error.h"
 
 namespace truetake {
 namespace {
 
+// Below this, the filters of the analyses do not fit under the Nyquist frequency.
+constexpr int kMinSampleRate = 8000;
 constexpr size_t kReportedKeyCount = 3;
 constexpr double kMaxRangeMs = 24 * 3600 * 1000;
 // Opening takes time only for a compressed file that is not in the cache.
@@ -71,6 +74,10 @@ Command createAnalysisCommand(EngineContext& context, Value (*runAnalysis)(const
   return {CommandQueue::Batch, [&context, runAnalysis](const Argument& arguments, const Job& job) {
             const std::string path = arguments.getElement(0, "path").getAbsolutePath();
             const auto reader = context.pcmCache.openReader(path, job.createStage(0, kOpenProgressShare));
+            if (reader->getFormat().sampleRate < kMinSampleRate) {
+              throw EngineError(ErrorCode::InvalidArgument, "the sample rate of ", path, " is ",
+                                reader->getFormat().sampleRate, "; expected at least ", kMinSampleRate);
+            }
             return runAnalysis(
                 {*reader, arguments, context.platform.threadCount, job.createStage(kOpenProgressShare, 1)});
           }};

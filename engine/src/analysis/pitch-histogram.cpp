@@ -26,9 +26,7 @@ float interpolatePeak(float below, float peak, float above) {
 
 PitchHistogram foldSpectralPeaks(const std::vector<float>& powers, double binWidthHz) {
   const size_t startBin = std::max(static_cast<size_t>(kMinFrequencyHz / binWidthHz), kFloorRadiusBinCount);
-  const size_t endBin =
-      std::min(static_cast<size_t>(kMaxFrequencyHz / binWidthHz), powers.size() - kFloorRadiusBinCount);
-  if (startBin >= endBin) return {};
+  const auto endBin = static_cast<size_t>(kMaxFrequencyHz / binWidthHz);
   std::vector<float> amplitudes(endBin + kFloorRadiusBinCount);
   for (size_t bin = 0; bin < amplitudes.size(); ++bin) amplitudes[bin] = std::sqrt(powers[bin]);
   const std::vector<float> floorTaps(kFloorBinCount, kFloorFactor / kFloorBinCount);

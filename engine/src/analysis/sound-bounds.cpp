@@ -24,7 +24,7 @@ constexpr size_t kPauseHopCount = 700 / kHopMs;
 // A sound at least this loud, and within kVoiceRangeDb of the loudest, is always the voice.
 constexpr double kMinCertainVoiceDb = -50;
 constexpr double kVoiceRangeDb = 25;
-// A sound below this, and more than kVoiceRangeDb below the loudest, never is.
+// A sound below this, and more than kVoiceRangeDb below the loudest, is headphone bleed.
 constexpr double kMaxBleedDb = -48;
 // Any other sound must exceed the quietest pause by this much.
 constexpr double kVoiceMarginDb = 8;

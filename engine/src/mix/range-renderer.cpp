@@ -19,9 +19,11 @@ void renderRange(const MixGraph& graph, FrameRange range, const MixConsumer& con
   std::vector<float> frames(kMixChannelCount * kBufferFrameCount);
   while (renderer.getSongFrame() < range.endFrame) {
     const int64_t startFrame = renderer.getSongFrame();
-    const auto frameCount = static_cast<size_t>(std::min(kBufferFrameCount, range.endFrame - startFrame));
+    const bool isWarmUp = startFrame < range.startFrame;
+    const int64_t remainingFrameCount = (isWarmUp ? range.startFrame : range.endFrame) - startFrame;
+    const auto frameCount = static_cast<size_t>(std::min(kBufferFrameCount, remainingFrameCount));
     renderer.renderFrames(frames.data(), frameCount);
-    if (startFrame >= range.startFrame) consumeFrames(startFrame, frames.data(), frameCount);
+    if (!isWarmUp) consumeFrames(startFrame, frames.data(), frameCount);
   }
 }
 

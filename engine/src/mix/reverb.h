@@ -1,4 +1,4 @@
-// The vocal reverb: allpass diffusers into a feedback delay network (Jot and Chaigne, 1991).
+// The vocal reverb: allpass diffusers into a feedback delay network.
 #pragma once
 
 #include <vector>

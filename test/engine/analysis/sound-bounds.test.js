@@ -69,3 +69,8 @@ test.each([
 ])('is null for %s', async (_, createSignal) => {
   expect(await findBounds(createSignal())).toBeNull()
 })
+
+test('rejects a sample rate below 8000', async () => {
+  const path = writeWav([createNote(-15, 100)], { sampleRate: 4000 })
+  await expect(createTestEngine().findSoundBounds(path)).rejects.toMatchObject({ code: 'INVALID_ARGUMENT' })
+})
