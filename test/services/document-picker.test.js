@@ -8,6 +8,7 @@ import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/pick
 
 import { documentPicker } from '#services/document-picker.js'
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }))
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fake-native-fs.js').createFakeNativeFs())
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },

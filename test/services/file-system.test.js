@@ -1,8 +1,12 @@
 import * as nativeFs from '@dr.pogodin/react-native-fs'
+import { Platform } from 'react-native'
 
 import { fileSystem } from '#services/file-system.js'
 
+jest.mock('react-native', () => ({ Platform: {} }))
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fake-native-fs.js').createFakeNativeFs())
+
+const MEGABYTE = 1024 * 1024
 
 const directory = fileSystem.documentsDirectory
 const path = `${directory}/song.json`
@@ -56,8 +60,14 @@ test('rejects a move onto an existing file, which Android would overwrite', asyn
   expect(await fileSystem.readText(path)).toBe('old')
 })
 
-test('reports the free space in bytes', async () => {
-  expect(await fileSystem.getFreeByteCount()).toBe(5e9)
+test.each([
+  ['ios', 130, 130],
+  ['android', 130, 2],
+  ['android', 100, 0]
+])('on %s, of %d MB of free space the app can use %d', async (platform, freeMegabytes, expectedMegabytes) => {
+  Platform.OS = platform
+  nativeFs.getFSInfo.mockResolvedValueOnce({ freeSpace: freeMegabytes * MEGABYTE })
+  expect(await fileSystem.getFreeByteCount()).toBe(expectedMegabytes * MEGABYTE)
 })
 
 describe.each([
@@ -67,8 +77,8 @@ describe.each([
 ])('a failed %s', (method, nativeMethod) => {
   beforeEach(() => { nativeFs[nativeMethod].mockRejectedValueOnce(writeError) })
 
-  test('rejects with NO_SPACE when only reserved blocks are free', async () => {
-    nativeFs.getFSInfo.mockResolvedValueOnce({ freeSpace: 128 * 1024 * 1024 })
+  test('rejects with NO_SPACE when the disk is nearly full', async () => {
+    nativeFs.getFSInfo.mockResolvedValueOnce({ freeSpace: 10 * MEGABYTE })
     await expect(fileSystem[method](path, `${path}.new`)).rejects.toMatchObject({ code: 'NO_SPACE' })
   })
 
