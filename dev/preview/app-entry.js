@@ -10,6 +10,11 @@ await LoadSkiaWeb({ locateFile: () => canvasKitUrl })
 const { createApp } = await import('../../src/app.js')
 await Promise.all([...document.fonts].map((font) => font.load()))
 
+// A browser follows a tap with a click, which would land on the sheet that a tap on the timeline has just opened.
+document.addEventListener('touchend', (event) => {
+  if (event.target instanceof HTMLCanvasElement && event.cancelable) event.preventDefault()
+})
+
 const services = await createPreviewServices()
 performance.mark('launch')
 const App = createApp(services)

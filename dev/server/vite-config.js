@@ -41,6 +41,8 @@ export function createViteConfig ({ port, plugins }) {
     cacheDir: path.join(PROJECT_DIRECTORY, 'build', isProduction ? 'vite-production' : 'vite'),
     server: { host: '127.0.0.1', port, cors: false, fs: { allow: [PROJECT_DIRECTORY] } },
     define,
+    // Like Metro, take a CommonJS library's default import from its `default` export.
+    legacy: { inconsistentCjsInterop: true },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
     plugins: [createBabelPlugin({ id: { include: APP_SOURCES, exclude: /node_modules/ } }), ...plugins],
     optimizeDeps: {

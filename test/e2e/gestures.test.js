@@ -3,11 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises'
 
 import { openPhonePage } from '#test/support/browser/phone-page.js'
 import { startPreview } from '#test/support/browser/preview-process.js'
-import { getRulerPoint, getTakeRowPoint, getTuneLanePoint, readClockMs } from '#test/support/browser/timeline.js'
+import { getInitialFraction, getRulerPoint, getTakeRowPoint, getTuneLanePoint, readClockMs } from '#test/support/browser/timeline.js'
 import { dragFinger, pickFile, pinchFingers, swipeSongRow, tapControl, tapPoint } from '#test/support/browser/touch.js'
 import { detachCleanups } from '#test/support/cleanup.js'
 import { writeToneBeat } from '#test/support/user-actions.js'
 import { waitUntil } from '#test/support/wait-until.js'
+import { START_MARGIN, getWholeSongSpanMs } from '#views/pages/studio/timeline/view-margins.js'
 
 import { createNote, recordSignals, waitForSheetToClose } from './studio-steps.js'
 
@@ -50,18 +51,19 @@ async function pinchRepeatedly (gaps) {
 
 test('a drag on the lanes scrolls', async () => {
   await dragFinger(phone, await getTuneLanePoint(phone, 0.9), { deltaX: -195 })
-  expectNear(await seekToFraction(0.5), 8000, 500)
+  expectNear(await seekToFraction(getInitialFraction(4000)), 8000, 500)
 })
 
 test('a pinch zooms in to 2 s around the fingers', async () => {
+  const centreMs = await seekToFraction(0.5)
   await pinchRepeatedly({ fromGap: 40, toGap: 340 })
-  expectNear(await seekToFraction(0.25), 3500)
-  expectNear(await seekToFraction(0.75), 4500)
+  expectNear(await seekToFraction(0.25), centreMs - 500)
+  expectNear(await seekToFraction(0.75), centreMs + 500)
 })
 
 test('a pinch zooms out to the whole song', async () => {
   await pinchRepeatedly({ fromGap: 340, toGap: 40 })
-  expectNear(await seekToFraction(0.75), 15000)
+  expectNear(await seekToFraction(START_MARGIN + 18000 / getWholeSongSpanMs(20000)), 18000)
 })
 
 test('the view follows the playhead', async () => {
@@ -74,7 +76,7 @@ test('the view follows the playhead', async () => {
 
 test('a drag on a handle trims the take', async () => {
   await recordSignals(phone, createNote(440, 6000))
-  await dragFinger(phone, await getTakeRowPoint(phone, 0.75, ONLY_ROW), { deltaX: -97.5 })
+  await dragFinger(phone, await getTakeRowPoint(phone, getInitialFraction(6000), ONLY_ROW), { deltaX: -97.5 })
   await tapPoint(phone, await getTakeRowPoint(phone, 0.25, ONLY_ROW))
   expect(await phone.page.getByText(/^Starts at/).textContent()).toContain('4.0 s long')
 })

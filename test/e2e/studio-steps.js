@@ -12,7 +12,7 @@ export const JOURNEY_TIMEOUT_MS = 240000
 const PRE_ROLL_MS = 2000
 const FADE_FRAME_COUNT = 900
 
-/** Returns the path of an 8 s MP3, which is exactly what the timeline first shows. */
+/** Returns the path of an 8 s MP3. */
 export function writeMp3Beat () {
   const mp3Path = createTemporaryPath('Night Drive 120bpm.mp3')
   execFileSync('ffmpeg', ['-v', 'error', '-i', writeToneBeat({ durationMs: 8000 }), '-b:a', '320k', mp3Path])

@@ -2,7 +2,7 @@
 // Each part is sung on its own frequency, so the export shows which take plays at each moment.
 import { openPhonePage } from '#test/support/browser/phone-page.js'
 import { startPreview } from '#test/support/browser/preview-process.js'
-import { getRulerPoint } from '#test/support/browser/timeline.js'
+import { getInitialFraction, getRulerPoint } from '#test/support/browser/timeline.js'
 import { dragFinger, pickFile, tapControl, tapPoint, tapSlider } from '#test/support/browser/touch.js'
 import { measurePeak, measureToneAmplitude, sliceMs } from '#test/support/measurements.js'
 import { readWav } from '#test/support/wav-file.js'
@@ -10,7 +10,6 @@ import { readWav } from '#test/support/wav-file.js'
 import { JOURNEY_TIMEOUT_MS, closeSheet, createNote, createRest, exportFromStudio, recordSignals, writeMp3Beat } from './studio-steps.js'
 
 const FREQUENCIES_HZ = { verse: 250, punchIn: 330, firstPass: 410, secondPass: 490, thirdPass: 570, double: 650 }
-const SONG_MS = 8000
 const journey = {}
 
 async function chooseTake (phone, label) {
@@ -20,13 +19,13 @@ async function chooseTake (phone, label) {
 
 async function recordVerseWithPunchIn (phone) {
   await recordSignals(phone, createRest(200), createNote(FREQUENCIES_HZ.verse, 4300), createRest(300))
-  await tapPoint(phone, await getRulerPoint(phone, 2000 / SONG_MS))
+  await tapPoint(phone, await getRulerPoint(phone, getInitialFraction(2000)))
   await recordSignals(phone, createNote(FREQUENCIES_HZ.punchIn, 1000), createRest(1000))
 }
 
 async function recordHook (phone) {
-  const loopStart = await getRulerPoint(phone, 5000 / SONG_MS)
-  await dragFinger(phone, loopStart, { deltaX: (await getRulerPoint(phone, 7000 / SONG_MS)).x - loopStart.x })
+  const loopStart = await getRulerPoint(phone, getInitialFraction(5000))
+  await dragFinger(phone, loopStart, { deltaX: (await getRulerPoint(phone, getInitialFraction(7000))).x - loopStart.x })
   const passes = ['firstPass', 'secondPass', 'thirdPass'].flatMap((name) => [createRest(300), createNote(FREQUENCIES_HZ[name], 1400), createRest(300)])
   await recordSignals(phone, ...passes, createRest(100))
   await chooseTake(phone, 'T4')

@@ -51,3 +51,8 @@ export function holdRequest (targetMethod) {
 export function failRequest (targetMethod) {
   return (message, method) => method === targetMethod ? { requestId: message.requestId, error: { message: 'injected' } } : message
 }
+
+/** Keeps the input meter from falling while the virtual clock is paused. */
+export function dropEmptyInputLevels (message) {
+  return message.event?.payload?.bucketPeaks?.length === 0 ? null : message
+}

@@ -25,7 +25,7 @@ const SCREENS = [
   { name: '360x640', ...SMALL_PHONE, textScale: '100%' },
   { name: '360x640-large-text', ...SMALL_PHONE, textScale: '130%' }
 ]
-const SETTLE_MS = 500
+const SETTLE_MS = 600
 
 async function resetPhone (phone, { dataDirectory }, documentsDirectory) {
   await phone.controlPhone('setIsMicrophoneAllowed', true)
@@ -56,13 +56,17 @@ async function captureScreens (namePattern) {
       console.log(`screenshots/${screen.name}/${stateName}.png`)
     }
 
-    for (const { library, launchFilter, visitStates } of TOURS.filter(({ name }) => namePattern.test(`${screen.name}/${name}`))) {
+    for (const { name: tourName, library, launchFilter, visitStates } of TOURS.filter(({ name }) => namePattern.test(`${screen.name}/${name}`))) {
       await resetPhone(phone, preview, libraries[library])
       await phone.setScreen(screen)
       setMessageFilter(launchFilter)
       await phone.launchApp()
       await phone.page.addStyleTag({ content: `#root { text-size-adjust: ${screen.textScale} } [aria-hidden][dir] { text-size-adjust: 100% }` })
-      await visitStates({ ...phone, setMessageFilter, captureState })
+      await visitStates({ ...phone, setMessageFilter, captureState }).catch((error) => {
+        console.error(error)
+        process.exitCode = 1
+        return captureState(`failed-${tourName}`)
+      })
     }
   }
   const unexpectedErrors = phone.consoleErrors.filter((text) => !text.includes('injected'))

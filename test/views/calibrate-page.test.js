@@ -12,7 +12,7 @@ async function openCalibrate () {
 async function runCalibration (app, tapCount) {
   await pressControl('Start')
   const pad = await screen.findByRole('button', { name: 'Tap pad' })
-  for (let index = 0; index < tapCount; index++) fireEvent(pad, 'pressIn', { nativeEvent: { timestamp: 500 * index + 148 } })
+  for (let index = 0; index < tapCount; index++) fireEvent(pad, 'responderStart', { nativeEvent: { timestamp: 500 * index + 148 } })
   await emitEngineEvent(app, 'playbackEnd', { reason: 'ended' })
 }
 

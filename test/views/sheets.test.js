@@ -153,7 +153,7 @@ describe('Mix', () => {
 describe('Tempo', () => {
   test('takes the tempo from four taps', async () => {
     await openSheet(/^Tempo/)
-    for (const timestamp of [0, 600, 1200, 1800]) fireEvent(screen.getByLabelText(/^Tap tempo/), 'pressIn', { nativeEvent: { timestamp } })
+    for (const timestamp of [0, 600, 1200, 1800]) fireEvent(screen.getByLabelText(/^Tap tempo/), 'responderStart', { nativeEvent: { timestamp } })
     expect(screen.getByLabelText('Tap tempo, 100 BPM')).toBeOnTheScreen()
   })
 

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     borderColor: colors.controlOutline
   },
   compact: { minHeight: MIN_TOUCH_SIZE },
-  inRow: { flexGrow: 1, minWidth: '40%' },
+  inRow: { flex: 1, paddingHorizontal: spacing.xs },
   primary: { backgroundColor: colors.primaryAction, borderColor: colors.primaryAction },
   primaryPressed: { backgroundColor: colors.primaryActionPressed, borderColor: colors.primaryActionPressed },
   row: { flexDirection: 'row', gap: spacing.sm }

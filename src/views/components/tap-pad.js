@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { colors, spacing } from '#styles/index.js'
-
-import { Touchable } from './touchable.js'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }]
 
@@ -13,18 +12,32 @@ const styles = StyleSheet.create({
 
 export const PAD_STYLE = styles.pad
 
-/** Calls `onTap` with the uptime at which the finger touched the glass, which no JavaScript delay changes. */
+/**
+ * Calls `onTap` with the uptime at which the finger touched the glass, which no JavaScript delay changes.
+ * It takes the touch itself, because Pressable may report a press later than its touch-down.
+ */
 export function TapPad ({ label, onTap, style, children }) {
+  const [isPressed, setIsPressed] = useState(false)
+
+  function handleTouchDown ({ nativeEvent }) {
+    setIsPressed(true)
+    onTap(nativeEvent.timestamp)
+  }
+
   return (
-    <Touchable
+    <View
+      accessible
+      role='button'
       aria-label={label}
-      style={[styles.pad, style]}
-      pressedStyle={styles.pressed}
-      onPressIn={({ nativeEvent }) => onTap(nativeEvent.timestamp)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onTap(performance.now())}
+      onStartShouldSetResponder={() => true}
+      onResponderStart={handleTouchDown}
+      onResponderRelease={() => setIsPressed(false)}
+      onResponderTerminate={() => setIsPressed(false)}
+      style={[styles.pad, style, isPressed && styles.pressed]}
     >
       {children}
-    </Touchable>
+    </View>
   )
 }

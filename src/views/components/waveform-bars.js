@@ -13,13 +13,13 @@ const styles = StyleSheet.create({
   bar: { width: BAR_WIDTH, minHeight: BAR_WIDTH, backgroundColor: colors.beatWaveform }
 })
 
-/** Shows `barCount` evenly spaced values of `peaks`, with the highest at `height`. */
-export const WaveformBars = memo(function WaveformBars ({ peaks, barCount, height }) {
+/** Shows `barCount` evenly spaced values of `peaks`, with the highest at `height`. An `exponent` above 1 adds contrast. */
+export const WaveformBars = memo(function WaveformBars ({ peaks, barCount, height, exponent = 1 }) {
   const barPeaks = Array.from({ length: barCount }, (_, index) => peaks[Math.floor(index * peaks.length / barCount)] ?? 0)
   const fullScale = Math.max(MIN_FULL_SCALE, ...barPeaks)
   return (
     <View aria-hidden style={[styles.row, { height }]}>
-      {barPeaks.map((peak, index) => <View key={index} style={[styles.bar, { height: height * peak / fullScale }]} />)}
+      {barPeaks.map((peak, index) => <View key={index} style={[styles.bar, { height: height * (peak / fullScale) ** exponent }]} />)}
     </View>
   )
 })

@@ -10,7 +10,7 @@ import { Icon } from '#views/components/icon.js'
 import { Touchable } from '#views/components/touchable.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 
-import { PageTransition } from './page-transition.js'
+import { Page } from './page.js'
 
 const TABS = [
   { path: '/', label: 'Songs', icon: 'playlist-music' },
@@ -33,7 +33,7 @@ export function TabLayout () {
   useBackButton(() => openTab('/'), pathname !== '/')
   return (
     <>
-      <PageTransition key={pathname}><Outlet /></PageTransition>
+      <Page key={pathname} isAboveTabBar><Outlet /></Page>
       <View role='tablist' style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ path, label, icon }) => (
           <Touchable key={path} role='tab' aria-label={label} aria-selected={path === pathname} style={styles.tab} disabled={!isLoaded} onPress={() => openTab(path)}>

@@ -5,7 +5,7 @@ import { PAGE_MARGIN, colors, spacing, textStyles } from '#styles/index.js'
 import { Button } from '#views/components/button.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 
-import { StackPage } from './stack-page.js'
+import { Page } from './page.js'
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: PAGE_MARGIN },
@@ -22,12 +22,12 @@ export function UnexpectedErrorPage ({ onDismiss }) {
 
   useBackButton(returnToSongs)
   return (
-    <StackPage>
+    <Page>
       <ScrollView contentContainerStyle={styles.content}>
         <Text role='heading' style={textStyles.display}>Something went wrong</Text>
         <Text style={[textStyles.body, styles.advice]}>Your songs and takes are safe on this phone.</Text>
         <Button variant='primary' label='Back to songs' onPress={returnToSongs} />
       </ScrollView>
-    </StackPage>
+    </Page>
   )
 }

@@ -1,9 +1,9 @@
 import { createSungPhrase } from '#dev/audio/sung-phrase.js'
-import { getTakeRowPoint, getTuneLanePoint } from '#test/support/browser/timeline.js'
+import { getInitialFraction, getTakeRowPoint, getTuneLanePoint } from '#test/support/browser/timeline.js'
 import { dragFinger, openSongRow, pinchFingers, tapControl, tapPoint } from '#test/support/browser/touch.js'
 
 import { LONG_TITLE } from '../example-libraries.js'
-import { failEngineCall, holdEngineCall } from '../message-filters.js'
+import { dropEmptyInputLevels, failEngineCall, holdEngineCall } from '../message-filters.js'
 
 // The virtual clock pauses at each limit, which holds the screen still.
 const runClockTo = (phone, clockLimitMs) => phone.controlPhone('configureDevice', { clockLimitMs })
@@ -18,7 +18,7 @@ async function visitPlayback (phone) {
   await phone.captureState('studio-playing')
   await tapControl(phone, 'Pause')
   await tapControl(phone, 'Loop', 'switch')
-  await dragFinger(phone, await getTakeRowPoint(phone, 0.335, { rowIndex: 1, rowCount: 2 }), { deltaX: 40, isReleased: false })
+  await dragFinger(phone, await getTakeRowPoint(phone, getInitialFraction(2680), { rowIndex: 1, rowCount: 2 }), { deltaX: 40, isReleased: false })
   await phone.captureState('studio-trimming')
   await phone.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   await pinchFingers(phone, await getTuneLanePoint(phone, 0.5), { fromGap: 320, toGap: 60 })
@@ -130,9 +130,9 @@ async function visitManyTakes (phone) {
 export const STUDIO_TOURS = [
   { name: 'studio-playback', library: 'full', visitStates: visitPlayback },
   { name: 'studio-sheets', library: 'full', visitStates: visitSheets },
-  { name: 'studio-recording', library: 'full', visitStates: visitRecording },
-  { name: 'studio-input', library: 'full', visitStates: visitInputProblems },
+  { name: 'studio-recording', library: 'full', launchFilter: dropEmptyInputLevels, visitStates: visitRecording },
+  { name: 'studio-input', library: 'full', launchFilter: dropEmptyInputLevels, visitStates: visitInputProblems },
   { name: 'studio-tuning', library: 'full', visitStates: visitTuning },
-  { name: 'studio-lyrics', library: 'full', visitStates: visitLyrics },
+  { name: 'studio-lyrics', library: 'full', launchFilter: dropEmptyInputLevels, visitStates: visitLyrics },
   { name: 'studio-takes', library: 'full', visitStates: visitManyTakes }
 ]

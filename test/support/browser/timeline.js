@@ -1,5 +1,9 @@
 // Finds points on the Studio's timeline. `fraction` is across its width.
 import { RULER_HEIGHT, computeLaneLayout } from '#views/pages/studio/timeline/lane-layout.js'
+import { START_MARGIN } from '#views/pages/studio/timeline/view-margins.js'
+
+/** Where `timeMs` is while the timeline shows its first 8 s, as it does when a song opens. */
+export const getInitialFraction = (timeMs) => START_MARGIN + timeMs / 8000
 
 const getTimeline = (page) => page.getByRole('slider', { name: 'Timeline' })
 

@@ -11,7 +11,7 @@ import { PageHeader } from '#views/components/page-header.js'
 import { ProgressPanel } from '#views/components/progress.js'
 import { SendFileButtons } from '#views/components/send-file-buttons.js'
 import { SnackbarStack } from '#views/components/snackbar-stack.js'
-import { StackPage } from '#views/layouts/stack-page.js'
+import { Page } from '#views/layouts/page.js'
 
 import { ExportChoices } from './export-choices.js'
 import { ExportPreview, ExportReport } from './export-report.js'
@@ -45,7 +45,7 @@ export function ExportPage () {
   }
 
   return (
-    <StackPage>
+    <Page>
       <PageHeader title='Export' onBack={() => navigate(-1)} />
       <View style={styles.body}>
         <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content} onContentSizeChange={revealOutcome}>
@@ -58,6 +58,6 @@ export function ExportPage () {
         <SnackbarStack />
       </View>
       <View style={styles.footer}><ExportActions /></View>
-    </StackPage>
+    </Page>
   )
 }

@@ -8,7 +8,7 @@ import { PAGE_MARGIN, colors, textStyles } from '#styles/index.js'
 import { PageHeader } from '#views/components/page-header.js'
 import { PlayButton } from '#views/components/play-button.js'
 import { SnackbarStack } from '#views/components/snackbar-stack.js'
-import { StackPage } from '#views/layouts/stack-page.js'
+import { Page } from '#views/layouts/page.js'
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
@@ -20,7 +20,7 @@ export function LyricsPage () {
   const navigate = useNavigate()
   const { id: songId, lyrics } = useSelector(selectOpenSong)
   return (
-    <StackPage>
+    <Page>
       <PageHeader title='Lyrics' onBack={() => navigate(-1)}><PlayButton /></PageHeader>
       <View style={styles.body}>
         <TextInput
@@ -37,6 +37,6 @@ export function LyricsPage () {
         />
         <SnackbarStack />
       </View>
-    </StackPage>
+    </Page>
   )
 }

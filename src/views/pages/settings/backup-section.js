@@ -60,8 +60,8 @@ export function BackupSection () {
         icon='archive-arrow-up-outline'
         title='Create backup'
         subtitle={describeLibrary(songCount, libraryByteCount)}
-        disabled={isRunning || songCount === 0}
-        onPress={() => dispatch(requestBackup())}
+        disabled={isRunning}
+        onPress={songCount > 0 ? () => dispatch(requestBackup()) : undefined}
       />
       <ListRow
         icon='archive-arrow-down-outline'

@@ -5,7 +5,7 @@ import { useNavigate } from 'react-router-native'
 import { PAGE_MARGIN, spacing, textStyles } from '#styles/index.js'
 import { ListRow } from '#views/components/list-row.js'
 import { PageHeader } from '#views/components/page-header.js'
-import { StackPage } from '#views/layouts/stack-page.js'
+import { Page } from '#views/layouts/page.js'
 
 import licences from '../../../../assets/licences.json'
 
@@ -27,9 +27,9 @@ function LicenceRow ({ name, licence, text }) {
 export function LicencesPage () {
   const navigate = useNavigate()
   return (
-    <StackPage>
+    <Page>
       <PageHeader title='Licences' onBack={() => navigate(-1)} />
       <FlatList data={licences} keyExtractor={({ name }) => name} renderItem={({ item }) => <LicenceRow {...item} />} contentContainerStyle={styles.content} />
-    </StackPage>
+    </Page>
   )
 }

@@ -7,7 +7,7 @@ import { selectOpenSong } from '#core/songs/index.js'
 import { activateTake, getTakeReference } from '#core/takes/index.js'
 import { colors } from '#styles/index.js'
 import { SnackbarStack } from '#views/components/snackbar-stack.js'
-import { StackPage } from '#views/layouts/stack-page.js'
+import { Page } from '#views/layouts/page.js'
 
 import { LyricsPrompter } from './lyrics-prompter.js'
 import { PreRollCount, PreparationStatus } from './panel-overlays.js'
@@ -42,7 +42,7 @@ export function StudioPage () {
 
   return (
     <>
-      <StackPage>
+      <Page>
         <View aria-hidden={sheet.isOpen} style={styles.fill}>
           <StudioHeader />
           <View style={styles.panel}>
@@ -58,7 +58,7 @@ export function StudioPage () {
           <StudioNotice />
           <StudioControls onTunePress={() => openSheet('tune')} onMixPress={() => openSheet('mix')} />
         </View>
-      </StackPage>
+      </Page>
       {sheet.name && <StudioSheets {...sheet} onTakePress={chooseTake} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
     </>
   )

@@ -13,7 +13,7 @@ import { SnackbarStack } from '#views/components/snackbar-stack.js'
 
 const CLOSING_DRAG_DISTANCE = 80
 // Leaves room above the tallest sheet for a snackbar.
-const MIN_TOP_GAP = 64
+const MIN_TOP_GAP = 60
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, backgroundColor: colors.sheetBackground, boxShadow: OVERLAY_SHADOW },
@@ -42,7 +42,7 @@ export function Sheet ({ title, subtitle, headerControl, footer, onClose, childr
 
   return (
     <>
-      <View style={styles.snackbarArea}><SnackbarStack /></View>
+      <View style={[styles.snackbarArea, { marginTop: insets.top }]}><SnackbarStack /></View>
       <Animated.View
         role='dialog'
         aria-label={title}

@@ -40,8 +40,8 @@ export function TempoSheet ({ onClose }) {
         <Text style={[textStyles.secondary, styles.advice]}>{needsMoreTaps ? 'Keep tapping' : 'Tap here in time with the beat'}</Text>
       </TapPad>
       <ButtonRow>
-        <Button isInRow label='÷2' aria-label='Halve tempo' disabled={bpm / 2 < RANGES.bpm.min} onPress={() => changeTempo(bpm / 2)} />
-        <Button isInRow label='×2' aria-label='Double tempo' disabled={bpm * 2 > RANGES.bpm.max} onPress={() => changeTempo(bpm * 2)} />
+        <Button isInRow label='Half ÷2' aria-label='Halve tempo' disabled={bpm / 2 < RANGES.bpm.min} onPress={() => changeTempo(bpm / 2)} />
+        <Button isInRow label='Double ×2' aria-label='Double tempo' disabled={bpm * 2 > RANGES.bpm.max} onPress={() => changeTempo(bpm * 2)} />
       </ButtonRow>
     </Sheet>
   )

@@ -84,16 +84,15 @@ export function LaneHeaders ({ layout: { beat, vocal, tune }, isBeatOnly, onTake
   return (
     <>
       {beatHeader}
-      <LaneHeader lane={vocal} name='VOCAL' />
+      <LaneHeader lane={vocal} name='VOCAL' caption={isRecording && formatCount(takeCount, 'take')} />
       <TuneHeader lane={tune} />
       {takeCount === 0 && <LaneHint lane={vocal}>{'Tap the red button and sing\nafter the four counts.'}</LaneHint>}
       {takeCount === 0 && <LaneHint lane={tune}>Your pitch will show here.</LaneHint>}
-      {takeCount > 0 && (
+      {takeCount > 0 && !isRecording && (
         <Touchable
           aria-label={`List ${formatCount(takeCount, 'take')}`}
           style={[styles.takeListButton, { top: vocal.top + LANE_HEADER_HEIGHT - MIN_TOUCH_SIZE }]}
           pressedStyle={DIMMED_STYLE}
-          disabled={isRecording}
           onPress={onTakeListPress}
         >
           <ChromeText style={textStyles.timeline}>{formatCount(takeCount, 'take')}</ChromeText>

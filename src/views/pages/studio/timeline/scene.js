@@ -21,7 +21,9 @@ const selectBlocks = createSelector(
     const ranges = takes.map((take) => getBlockRange(take, activeLoop))
     const rowIndexes = assignRows(ranges)
     return takes.map((take, index) => ({
-      ...ranges[index],
+      // Nothing before 0:00 is heard.
+      startMs: Math.max(0, ranges[index].startMs),
+      endMs: ranges[index].endMs,
       takeId: take.id,
       label: [take.label, take.isLayer && 'layer', take.muted && 'muted', take.isMissing && 'missing'].filter(Boolean).join(' · '),
       rowIndex: rowIndexes[index],

@@ -42,7 +42,7 @@ function beginTrimDrag ({ blocks }, layout, touch) {
   const edge = block && findTouchedEdge(block, touch)
   if (!edge) return null
   const { startMs, endMs, sourceStartMs, sourceEndMs } = block
-  return { type: 'trim', touchMs: touch.timeMs, edge, range: { startMs, endMs }, minMs: sourceStartMs, maxMs: sourceEndMs, minLengthMs: MIN_TRIMMED_TAKE_MS }
+  return { type: 'trim', touchMs: touch.timeMs, edge, range: { startMs, endMs }, minMs: Math.max(0, sourceStartMs), maxMs: sourceEndMs, minLengthMs: MIN_TRIMMED_TAKE_MS }
 }
 
 export function beginDrag (scene, layout, touch) {
@@ -55,7 +55,7 @@ export function beginDrag (scene, layout, touch) {
 /** The range that a loop or trim drag has made once the finger is at `timeMs`. */
 export function getDraggedRange ({ touchMs, edge, range, minMs, maxMs, minLengthMs }, timeMs) {
   'worklet'
-  if (edge === null) return { startMs: Math.min(touchMs, timeMs), endMs: Math.max(touchMs, timeMs) }
+  if (edge === null) return { startMs: Math.max(0, Math.min(touchMs, timeMs)), endMs: Math.max(0, touchMs, timeMs) }
   const edgeMs = range[edge] + timeMs - touchMs
   return edge === 'startMs'
     ? { startMs: clamp(edgeMs, minMs, range.endMs - minLengthMs), endMs: range.endMs }

@@ -3,7 +3,7 @@ import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-re
 
 import { TRANSITION_MS } from '#styles/index.js'
 
-const MARGIN_CENTS = 110
+const MARGIN_CENTS = 120
 // The share of frames at each extreme that may fall outside the lane, so that one stray frame does not flatten the line.
 const OUTLIER_SHARE = 0.01
 

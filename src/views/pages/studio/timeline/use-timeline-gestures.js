@@ -10,7 +10,7 @@ const DRAG_DISTANCE = 8
 
 /** Returns the gesture, and `draft`: the `{ type, range }` of the loop or trim that is being dragged, or null. */
 export function useTimelineGestures ({ scene, layout, viewport, edits }) {
-  const { startMs, spanMs, rowScroll, getMaxStartMs, scrollTo, zoomBy } = viewport
+  const { startMs, spanMs, rowScroll, getScrollLimits, scrollTo, zoomBy } = viewport
   const { seekTo, setLoop, chooseTake, trimActiveTake } = edits
   const isEnabled = !scene.isRecording
   const drag = useSharedValue(null)
@@ -34,7 +34,7 @@ export function useTimelineGestures ({ scene, layout, viewport, edits }) {
 
   function scrollWithMomentum (event) {
     'worklet'
-    startMs.set(withDecay({ velocity: -event.velocityX * describeTouch(event).msPerPixel, clamp: [0, getMaxStartMs()] }))
+    startMs.set(withDecay({ velocity: -event.velocityX * describeTouch(event).msPerPixel, clamp: getScrollLimits() }))
     if (drag.get().isInRows) rowScroll.set(withDecay({ velocity: -event.velocityY, clamp: [0, layout.rows.maxScroll] }))
   }
 

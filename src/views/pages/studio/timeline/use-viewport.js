@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux'
 
 import { selectSongLengthMs } from '#core/mix/index.js'
 
+import { END_MARGIN, START_MARGIN, getWholeSongSpanMs } from './view-margins.js'
+
 const MIN_SPAN_MS = 2000
 const DEFAULT_SPAN_MS = 8000
 // The view scrolls once the playhead has crossed this much of it.
@@ -39,22 +41,25 @@ function useRowScroll ({ blocks }, { rowHeight, height, maxScroll }) {
 
 export function useViewport ({ scene, layout, playheadMs }) {
   const songLengthMs = useSelector(selectSongLengthMs)
-  const maxSpanMs = Math.max(MIN_SPAN_MS, songLengthMs)
+  const maxSpanMs = Math.max(MIN_SPAN_MS, getWholeSongSpanMs(songLengthMs))
   // A take can run past the end of the song.
   const scrollableMs = scene.isRecording ? Infinity : songLengthMs
   const activeLoop = scene.isLoopOn ? scene.loopRange : null
-  const startMs = useSharedValue(0)
-  const spanMs = useSharedValue(Math.min(DEFAULT_SPAN_MS, maxSpanMs))
+  const initialSpanMs = Math.min(DEFAULT_SPAN_MS, maxSpanMs)
+  const startMs = useSharedValue(-START_MARGIN * initialSpanMs)
+  const spanMs = useSharedValue(initialSpanMs)
   const lastScrollTimeMs = useSharedValue(0)
 
-  function getMaxStartMs () {
+  /** The least and the greatest `startMs` at the current zoom. */
+  function getScrollLimits () {
     'worklet'
-    return Math.max(0, scrollableMs - spanMs.get())
+    const minStartMs = -START_MARGIN * spanMs.get()
+    return [minStartMs, Math.max(minStartMs, scrollableMs - (1 - END_MARGIN) * spanMs.get())]
   }
 
   function scrollTo (newStartMs) {
     'worklet'
-    startMs.set(clamp(newStartMs, 0, getMaxStartMs()))
+    startMs.set(clamp(newStartMs, ...getScrollLimits()))
     lastScrollTimeMs.set(Date.now())
   }
 
@@ -70,8 +75,8 @@ export function useViewport ({ scene, layout, playheadMs }) {
     const isUserScrolling = Math.abs(advanceMs) < MAX_PLAYBACK_STEP_MS && Date.now() - lastScrollTimeMs.get() < FOLLOW_PAUSE_MS
     if (advanceMs === 0 || isUserScrolling) return
     const followingStartMs = computeFollowingStartMs({ startMs: startMs.get(), spanMs: spanMs.get(), playheadMs: positionMs, advanceMs, activeLoop })
-    startMs.set(clamp(followingStartMs, 0, getMaxStartMs()))
+    startMs.set(clamp(followingStartMs, ...getScrollLimits()))
   })
 
-  return { startMs, spanMs, rowScroll: useRowScroll(scene, layout.rows), getMaxStartMs, scrollTo, zoomBy }
+  return { startMs, spanMs, rowScroll: useRowScroll(scene, layout.rows), getScrollLimits, scrollTo, zoomBy }
 }

@@ -17,7 +17,8 @@ export function drawRuler (frame) {
   const labelIntervalMs = LABEL_INTERVALS_MS.find((intervalMs) => intervalMs / spanMs * layout.width >= MIN_LABEL_SPACING) ?? spanMs
   const tickMs = labelIntervalMs / TICKS_PER_LABEL
   const linePoints = []
-  for (let tickIndex = Math.floor(startMs / labelIntervalMs) * TICKS_PER_LABEL; tickIndex * tickMs < startMs + spanMs; tickIndex++) {
+  const firstLabelIndex = Math.max(0, Math.floor(startMs / labelIntervalMs))
+  for (let tickIndex = firstLabelIndex * TICKS_PER_LABEL; tickIndex * tickMs < startMs + spanMs; tickIndex++) {
     const x = convertTimeToX(frame, tickIndex * tickMs)
     const hasLabel = tickIndex % TICKS_PER_LABEL === 0
     linePoints.push({ x, y: hasLabel ? 4 : RULER_HEIGHT - 6 }, { x, y: hasLabel ? layout.height : RULER_HEIGHT })

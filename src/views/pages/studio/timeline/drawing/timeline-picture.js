@@ -30,7 +30,9 @@ function drawBeatLane (frame) {
     endMs: getWaveformDurationMs(waveform),
     centreY: beat.top + LANE_HEADER_HEIGHT + height / 2,
     height,
-    exponent: 0.9,
+    // The coarsest level holds the beat's highest peak, which is drawn at full height.
+    fullScale: Math.max(1, ...waveform.levels[waveform.levels.length - 1]),
+    exponent: 1,
     brightColor: colors.beatWaveform,
     dimColor: colors.upcomingWaveform,
     isBright: (timeMs) => timeMs < frame.playheadMs
@@ -42,7 +44,7 @@ function getLiveRanges ({ scene, liveWaveform }) {
   'worklet'
   const liveBlock = scene.blocks.find(({ isLive }) => isLive)
   if (!liveBlock) return { liveRange: null, coveringRange: null }
-  const liveRange = { startMs: liveBlock.startMs, endMs: liveBlock.startMs + getWaveformDurationMs(liveWaveform) }
+  const liveRange = { startMs: liveBlock.startMs, endMs: liveBlock.sourceStartMs + getWaveformDurationMs(liveWaveform) }
   return { liveRange, coveringRange: liveBlock.isLayer ? null : liveRange }
 }
 

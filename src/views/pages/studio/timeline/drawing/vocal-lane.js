@@ -15,7 +15,7 @@ function getBlockRect (frame, { startMs, endMs, rowIndex }) {
   'worklet'
   const { rows, width } = frame.layout
   // Limited to just outside the view, because a 10-minute take can be 100,000 pixels wide.
-  const left = Math.max(-2 * HANDLE_WIDTH, convertTimeToX(frame, Math.max(0, startMs)))
+  const left = Math.max(-2 * HANDLE_WIDTH, convertTimeToX(frame, startMs))
   const right = Math.min(width + 2 * HANDLE_WIDTH, convertTimeToX(frame, endMs))
   return { x: left, y: rows.top + rowIndex * rows.rowHeight - frame.rowScroll, width: Math.max(2, right - left), height: rows.rowHeight - ROW_GAP }
 }
@@ -38,6 +38,7 @@ function drawBlockWaveform (frame, block, rect) {
     ...block,
     centreY: rect.y + topInset + height / 2,
     height,
+    fullScale: 255,
     exponent: 0.4,
     brightColor: colors.vocalWaveform,
     dimColor: colors.unheardWaveform,
@@ -57,7 +58,7 @@ function drawLabel (frame, rect, { label, textColor, backgroundColor }) {
 
 function drawTrimHandles (frame, { x, y, width, height }) {
   'worklet'
-  if (width < 3 * HANDLE_WIDTH) return
+  if (width < 4 * HANDLE_WIDTH) return
   for (const handleX of [x, x + width - HANDLE_WIDTH]) {
     fillRect(frame, colors.panelText, { x: handleX, y: y + LABEL_HEIGHT + 1, width: HANDLE_WIDTH, height: height - LABEL_HEIGHT - 4 })
   }
@@ -88,7 +89,7 @@ function drawBlock (frame, block) {
 // While a handle is dragged, the whole recording shows in grey behind the part that is kept.
 function drawTrimmedBlock (frame, block, range) {
   'worklet'
-  drawBlock(frame, { ...block, startMs: block.sourceStartMs, endMs: block.sourceEndMs, label: '', heardRanges: [], isActive: false })
+  drawBlock(frame, { ...block, startMs: Math.max(0, block.sourceStartMs), endMs: block.sourceEndMs, label: '', heardRanges: [], isActive: false })
   drawBlock(frame, { ...block, ...range, heardRanges: [range] })
 }
 

@@ -16,7 +16,7 @@ function findPeak ({ peaks, bucketMs }, startMs, endMs) {
   const firstIndex = Math.round(startMs / bucketMs)
   const endIndex = Math.max(firstIndex + 1, Math.round(endMs / bucketMs))
   for (let index = firstIndex; index < endIndex; index++) peak = Math.max(peak, peaks[index] ?? 0)
-  return peak / 255
+  return peak
 }
 
 export function getWaveformDurationMs ({ bucketMs, levels }) {
@@ -27,12 +27,13 @@ export function getWaveformDurationMs ({ bucketMs, levels }) {
 /**
  * Draws the part of `waveform` from `startMs` to `endMs` as bars around `centreY`.
  * @param options.sourceStartMs the song position of the waveform's first bucket
+ * @param options.fullScale the peak that is drawn at `height`
  * @param options.exponent below 1, it makes quiet audio taller
  * @param options.isBright chooses between `brightColor` and `dimColor` for the bar at a song position
  */
 export function drawWaveform (frame, waveform, options) {
   'worklet'
-  const { sourceStartMs, startMs, endMs, centreY, height, exponent, brightColor, dimColor, isBright } = options
+  const { sourceStartMs, startMs, endMs, centreY, height, fullScale, exponent, brightColor, dimColor, isBright } = options
   const barMs = BAR_PITCH * frame.spanMs / frame.layout.width
   const level = chooseLevel(waveform, barMs)
   const brightPoints = []
@@ -42,7 +43,7 @@ export function drawWaveform (frame, waveform, options) {
   const endBarIndex = Math.min(Math.ceil((frame.startMs + frame.spanMs) / barMs), Math.floor(endMs / barMs))
   for (let barIndex = firstBarIndex; barIndex < endBarIndex; barIndex++) {
     const sourceMs = barIndex * barMs - sourceStartMs
-    const halfHeight = Math.max(0.5, findPeak(level, sourceMs, sourceMs + barMs) ** exponent * height / 2)
+    const halfHeight = Math.max(0.5, (findPeak(level, sourceMs, sourceMs + barMs) / fullScale) ** exponent * height / 2)
     const centreMs = (barIndex + 0.5) * barMs
     const x = convertTimeToX(frame, centreMs)
     const points = isBright(centreMs) ? brightPoints : dimPoints
