@@ -22,7 +22,9 @@ class LowBandReader {
  private:
   const PcmReader& source_;
   int factor_;
-  std::vector<float> taps_;
+  size_t tapCount_;
+  // Element p holds the taps p, p + factor, p + 2 × factor and so on: a polyphase filter.
+  std::vector<std::vector<float>> phaseTaps_;
 };
 
 }  // namespace truetake

@@ -24,10 +24,11 @@ inline float computeDotProduct(const float* first, const float* second, size_t c
 }
 
 // Sets output[i] to the dot product of `taps` and the samples from i on: an FIR filter, or a
-// cross-correlation. Computing 4 × VectorCount outputs at a time keeps their sums in registers.
-template <size_t VectorCount = 8>
-void computeSlidingDotProducts(const float* samples, std::span<const float> taps, std::span<float> output) {
-  constexpr size_t kGroupSize = 4 * VectorCount;
+// cross-correlation. Computing 32 outputs at a time keeps their sums in registers.
+inline void computeSlidingDotProducts(const float* samples, std::span<const float> taps,
+                                      std::span<float> output) {
+  constexpr size_t kVectorCount = 8;
+  constexpr size_t kGroupSize = 4 * kVectorCount;
   if (output.size() < kGroupSize) {
     for (size_t index = 0; index < output.size(); ++index) {
       output[index] = computeDotProduct(samples + index, taps.data(), taps.size());
@@ -37,13 +38,13 @@ void computeSlidingDotProducts(const float* samples, std::span<const float> taps
   for (size_t index = 0; index < output.size(); index += kGroupSize) {
     // The last group overlaps the one before it.
     const size_t start = std::min(index, output.size() - kGroupSize);
-    Float4 sums[VectorCount] = {};
+    Float4 sums[kVectorCount] = {};
     for (size_t tap = 0; tap < taps.size(); ++tap) {
-      for (size_t vector = 0; vector < VectorCount; ++vector) {
+      for (size_t vector = 0; vector < kVectorCount; ++vector) {
         sums[vector] += taps[tap] * loadFloat4(samples + start + tap + 4 * vector);
       }
     }
-    for (size_t vector = 0; vector < VectorCount; ++vector)
+    for (size_t vector = 0; vector < kVectorCount; ++vector)
       storeFloat4(&output[start + 4 * vector], sums[vector]);
   }
 }

@@ -1,31 +1,32 @@
 #include "tuning/analysis-cache.h"
 
-#include <optional>
 #include <string_view>
 
 #include "support/cache-files.h"
-#include "support/file.h"
+#include "support/engine-error.h"
 #include "support/pending-output.h"
+#include "tuning/take-analysis.h"
 
 namespace truetake {
 namespace {
 
-// Part of each file's name. Increase it with any change to the analysis or to the layout below.
-constexpr char kFileSuffix[] = ".v1";
+// Increase the number with any change to the analysis or to the layout of an entry.
+constexpr char kEntrySuffix[] = ".v1";
 // About five hours of singing.
-constexpr uintmax_t kMaxCacheByteCount = 64 << 20;
+constexpr uintmax_t kMaxCacheByteCount = 64'000'000;
 
-// A file is four arrays. Each has this header, so that any damage is noticed.
+// An entry is a sequence of arrays: every segment's firstFrame, then each one's frameCents and marks.
 struct ArrayHeader {
   uint64_t elementCount;
   uint64_t checksum;
 };
 
+// Never 0, so that a missing or zeroed header does not pass for an empty array.
 template <typename Element>
 uint64_t computeChecksum(const std::vector<Element>& elements) {
   const std::string_view bytes(reinterpret_cast<const char*>(elements.data()),
                                elements.size() * sizeof(Element));
-  return ~static_cast<uint64_t>(std::hash<std::string_view>()(bytes));
+  return std::hash<std::string_view>()(bytes) | 1;
 }
 
 template <typename Element>
@@ -37,18 +38,21 @@ void writeArray(const File& file, int64_t& offset, const std::vector<Element>& e
   offset += elements.size() * sizeof(Element);
 }
 
-// Returns false if the array is damaged.
 template <typename Element>
-bool readArray(const File& file, int64_t& offset, std::vector<Element>& elements) {
+std::vector<Element> readArray(const File& file, int64_t& offset) {
   ArrayHeader header = {};
   offset += file.readBytes(offset, &header, sizeof header);
-  if (header.elementCount > static_cast<uint64_t>(file.getByteCount()) / sizeof(Element)) return false;
-  elements.resize(static_cast<size_t>(header.elementCount));
+  const uint64_t maxElementCount = static_cast<uint64_t>(file.getByteCount() - offset) / sizeof(Element);
+  std::vector<Element> elements(static_cast<size_t>(std::min(header.elementCount, maxElementCount)));
   offset += file.readBytes(offset, elements.data(), elements.size() * sizeof(Element));
-  return header.checksum == computeChecksum(elements);
+  if (header.checksum != computeChecksum(elements)) {
+    throw EngineError(ErrorCode::DecodeFailed, file.getPath(), " has a wrong checksum before offset ",
+                      offset);
+  }
+  return elements;
 }
 
-void writeSegments(const std::string& path, const std::vector<VoicedSegment>& segments) {
+void writeEntry(const std::string& path, const std::vector<VoicedSegment>& segments) {
   std::vector<size_t> firstFrames;
   for (const VoicedSegment& segment : segments) firstFrames.push_back(segment.firstFrame);
 
@@ -63,37 +67,41 @@ void writeSegments(const std::string& path, const std::vector<VoicedSegment>& se
   output.commitFile();
 }
 
-std::optional<std::vector<VoicedSegment>> readSegments(const std::string& path) {
-  if (!touchCacheFile(path)) return std::nullopt;
+std::vector<VoicedSegment> readEntry(const std::string& path) {
   const File file(path, File::Mode::Read);
   int64_t offset = 0;
-  std::vector<size_t> firstFrames;
-  if (!readArray(file, offset, firstFrames)) return std::nullopt;
-
   std::vector<VoicedSegment> segments;
-  for (const size_t firstFrame : firstFrames) {
+  for (const size_t firstFrame : readArray<size_t>(file, offset)) {
     VoicedSegment& segment = segments.emplace_back();
     segment.firstFrame = firstFrame;
-    if (!readArray(file, offset, segment.frameCents) || !readArray(file, offset, segment.marks))
-      return std::nullopt;
+    segment.frameCents = readArray<float>(file, offset);
+    segment.marks = readArray<PitchMark>(file, offset);
   }
   return segments;
 }
 
 }  // namespace
 
-AnalysisCache::AnalysisCache(const std::string& cacheDirectory) : directory_(cacheDirectory + "/pitch") {}
+AnalysisCache::AnalysisCache(const std::string& cacheDirectory, int threadCount)
+    : directory_(cacheDirectory + "/pitch"), threadCount_(threadCount) {}
 
-std::vector<VoicedSegment> AnalysisCache::getSegments(
-    const std::string& takeId, const std::string& rawPath,
-    const std::function<std::vector<VoicedSegment>()>& analyzeTake) {
-  const std::string path = directory_ + '/' + createCacheKey(rawPath, takeId) + kFileSuffix;
-  const std::lock_guard lock(analysisMutex_);
-  if (std::optional<std::vector<VoicedSegment>> segments = readSegments(path)) return std::move(*segments);
+std::vector<VoicedSegment> AnalysisCache::getSegments(const std::string& takeId, const std::string& rawPath,
+                                                      const PcmReader& take, const Job& job) {
+  const std::string path = joinText(directory_, '/', createCacheKey(rawPath, takeId), kEntrySuffix);
+  const KeyLock lock(entryLocks_, path, job);
+  try {
+    if (touchCacheFile(path)) return readEntry(path);
+  } catch (const EngineError&) {
+    // The entry is damaged, and is replaced below.
+  }
 
-  std::vector<VoicedSegment> segments = analyzeTake();
-  writeSegments(path, segments);
-  evictCacheFiles(directory_, kMaxCacheByteCount);
+  std::vector<VoicedSegment> segments = analyzePitch(take, threadCount_, job);
+  try {
+    writeEntry(path, segments);
+    evictCacheFiles(directory_, kMaxCacheByteCount);
+  } catch (const std::runtime_error&) {
+    // The operating system may empty the directory at any time. The next call then analyses again.
+  }
   return segments;
 }
 

@@ -1,28 +1,28 @@
 // Keeps the analysis of each take on disk, so that a retune only synthesises.
 #pragma once
 
-#include <functional>
-#include <mutex>
 #include <string>
 #include <vector>
 
+#include "codec/pcm-reader.h"
+#include "support/key-lock.h"
 #include "tuning/voiced-segment.h"
 
 namespace truetake {
 
 class AnalysisCache {
  public:
-  explicit AnalysisCache(const std::string& cacheDirectory);
+  AnalysisCache(const std::string& cacheDirectory, int threadCount);
 
-  // Returns the cached segments, or stores and returns those of analyzeTake() if the entry is missing,
-  // damaged or older than the raw file. Safe on several threads at once.
+  // Analyses `take`, the audio of rawPath, unless an intact entry exists for this version of the file.
+  // Safe on several threads at once: a second call for one take waits for the first.
   std::vector<VoicedSegment> getSegments(const std::string& takeId, const std::string& rawPath,
-                                         const std::function<std::vector<VoicedSegment>()>& analyzeTake);
+                                         const PcmReader& take, const Job& job);
 
  private:
   std::string directory_;
-  // One analysis already uses every core. A second call for the same take waits, then finds the entry.
-  std::mutex analysisMutex_;
+  int threadCount_;
+  KeyLock::Table entryLocks_;
 };
 
 }  // namespace truetake

@@ -13,10 +13,12 @@ class Correlogram {
 
   // Element `lag` of the result is from -1 to 1. frameOffset counts from firstFrame.
   std::vector<float> computeCorrelations(size_t frameOffset) const;
-  // The mean square of the samples around the frame's centre.
-  float computePower(size_t frameOffset) const;
+  float computeRms(size_t frameOffset) const;
 
  private:
+  size_t getWindowLength(size_t frameOffset) const;
+  float getEnergy(size_t startIndex, size_t length) const;
+
   size_t lagCount_;
   // Adjacent frames share the sums of their common blocks. Block i spans blockStarts_[i] to [i + 1].
   std::vector<size_t> blockStarts_;

@@ -10,7 +10,9 @@ namespace truetake {
 // Around output sample `position`, the output is the raw take delayed by `delay` samples.
 struct Grain {
   double position;
-  double delay;
+  float delay;
+  // That of its mark. It shapes the crossfade to the next grain.
+  float brightness;
 };
 
 // Appends the grains of a segment. Its first and last have no delay, which joins it to the raw audio.

@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <span>
 
+#include "dsp/smoothstep.h"
 #include "support/parallel.h"
 #include "tuning/fractional-delay.h"
 #include "tuning/pitch-units.h"
@@ -10,15 +11,25 @@
 namespace truetake {
 namespace {
 
+// A block and its raw samples fit a core's cache.
 constexpr int64_t kBlockSampleCount = 16384;
-constexpr float kFadeShare = 1;
-constexpr float kFadeCurve = 1;
-constexpr float kFadeCenter = 0.5f;
+// The share of the time between two pulses that a bright voice's crossfade takes. A longer one averages
+// away breath noise, and a shorter one roughens the timbre.
+constexpr float kPulseFadeShare = 0.6f;
+// The fade ends early, before the vocal folds open for the next pulse and the breath noise peaks.
+constexpr float kPulseFadeCenter = 0.43f;
+
+// `phase` runs from 0 at one grain to 1 at the next. A bright voice fades between its pulses, which keeps
+// its formants. A sinusoid fades linearly, the only curve that adds no harmonics to it.
+float computeFadeGain(float phase, float brightness) {
+  const float pulseGain = computeSmoothstep(0.5f + (phase - kPulseFadeCenter) * (1 / kPulseFadeShare));
+  return phase + brightness * (pulseGain - phase);
+}
 
 // Renders `output`, which starts at sample startIndex and lies between the two grains. `raw` points at
-// the same sample of the take.
-void crossfadeGrains(const Grain& from, const Grain& to, int64_t startIndex, const float* raw,
-                     std::span<float> output, std::vector<float>& incoming) {
+// the same sample of the take, and `incoming` is a work buffer.
+void crossfadeGrains(Grain from, Grain to, int64_t startIndex, const float* raw, std::span<float> output,
+                     std::vector<float>& incoming) {
   incoming.resize(output.size());
   readDelayedSamples(raw, from.delay, output);
   readDelayedSamples(raw, to.delay, incoming);
@@ -26,11 +37,7 @@ void crossfadeGrains(const Grain& from, const Grain& to, int64_t startIndex, con
   const auto phaseStep = static_cast<float>(1 / (to.position - from.position));
   const float startPhase = static_cast<float>(static_cast<double>(startIndex) - from.position) * phaseStep;
   for (int index = 0; index < static_cast<int>(output.size()); ++index) {
-    const float phase = std::min(
-        std::max((startPhase + static_cast<float>(index) * phaseStep - kFadeCenter) / kFadeShare + 0.5f,
-                 0.0f),
-        1.0f);
-    const float gain = phase + kFadeCurve * (phase * phase * (3 - 2 * phase) - phase);
+    const float gain = computeFadeGain(startPhase + static_cast<float>(index) * phaseStep, from.brightness);
     output[index] += gain * (incoming[index] - output[index]);
   }
 }

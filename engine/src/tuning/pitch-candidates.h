@@ -20,8 +20,15 @@ struct PitchCandidate {
 struct CandidateFrame {
   float levelDb;
   size_t candidateCount;
+  // Best first. The unused ones have a score of 0.
   std::array<PitchCandidate, kMaxCandidateCount> candidates;
 };
+
+// Sung vowels pass this score, also at 10 dB SNR. Breaths, consonants and handling noise do not.
+inline bool isClearlyPeriodic(const CandidateFrame& frame) {
+  constexpr float kMinScore = 0.8f;
+  return frame.candidates[0].score > kMinScore;
+}
 
 std::vector<CandidateFrame> findPitchCandidates(const PcmReader& take, int threadCount, const Job& job);
 

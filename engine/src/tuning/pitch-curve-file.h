@@ -2,17 +2,10 @@
 #pragma once
 
 #include <string>
-#include <vector>
+
+#include "tuning/pitch-curve.h"
 
 namespace truetake {
-
-// A4 is 6900, and 0 is unvoiced.
-struct PitchCurveFrame {
-  float detectedCents = 0;
-  float tunedCents = 0;
-};
-
-using PitchCurve = std::vector<PitchCurveFrame>;
 
 void writePitchCurveFile(const std::string& path, const PitchCurve& curve);
 

@@ -9,7 +9,9 @@
 
 namespace truetake {
 
-// Follows segment.frameCents, the tracker's approximate pitch. Positions increase and lie inside the take.
-std::vector<PitchMark> findPitchMarks(const PcmReader& take, const VoicedSegment& segment, const Job& job);
+// Follows segment.frameCents, the tracker's approximate pitch. Positions increase, and end before
+// limitFrame, the first frame of the next segment.
+std::vector<PitchMark> findPitchMarks(const PcmReader& take, const VoicedSegment& segment, size_t limitFrame,
+                                      const Job& job);
 
 }  // namespace truetake

@@ -3,7 +3,6 @@
 #include "support/parallel.h"
 #include "tuning/pitch-marks.h"
 #include "tuning/pitch-tracker.h"
-#include "tuning/pitch-units.h"
 
 namespace truetake {
 namespace {
@@ -17,7 +16,7 @@ constexpr size_t kMinMarkCount = 3;
 std::vector<float> measureFrameCents(const VoicedSegment& segment, int sampleRate) {
   std::vector<float> markCents;
   for (const PitchMark& mark : segment.marks) {
-    markCents.push_back(static_cast<float>(convertHzToCents(sampleRate / mark.period)));
+    markCents.push_back(static_cast<float>(mark.getCents(sampleRate)));
   }
   return averageOverFrames(segment, markCents, sampleRate);
 }
@@ -31,7 +30,8 @@ std::vector<VoicedSegment> analyzePitch(const PcmReader& take, int threadCount, 
   const Job markJob = job.createStage(kTrackingProgress, 1);
   runInParallel(segments.size(), threadCount, [&](size_t index, int) {
     markJob.reportProgress(static_cast<double>(index) / static_cast<double>(segments.size()));
-    segments[index].marks = findPitchMarks(take, segments[index], job);
+    const size_t limitFrame = index + 1 < segments.size() ? segments[index + 1].firstFrame : SIZE_MAX;
+    segments[index].marks = findPitchMarks(take, segments[index], limitFrame, job);
   });
   std::erase_if(segments, [](const VoicedSegment& segment) { return segment.marks.size() < kMinMarkCount; });
 

@@ -9,9 +9,12 @@ namespace {
 
 constexpr float kCentsPerSemitone = 100;
 constexpr float kNoteChangeCost = 1;
-constexpr float kAmbiguousCents = 15;
+// A held note wavers by this much. Within it, the cost is so low that only a lasting offset changes the
+// note: 10 cents past the midpoint for a third of a second.
+constexpr float kAmbiguousCents = 14;
 constexpr float kAmbiguousCostPerCent = 0.003f;
-constexpr float kWrongNoteCostPerCent = 0.1f;
+// Beyond it, one frame is enough.
+constexpr float kWrongNoteCostPerCent = 0.5f;
 
 // The scale notes below and above a pitch, in cents.
 using NotePair = std::array<float, 2>;

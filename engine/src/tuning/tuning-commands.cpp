@@ -8,8 +8,6 @@
 #include "tuning/overlap-add.h"
 #include "tuning/pitch-correction.h"
 #include "tuning/pitch-curve-file.h"
-#include "tuning/pitch-units.h"
-#include "tuning/take-analysis.h"
 
 namespace truetake {
 namespace {
@@ -26,7 +24,6 @@ constexpr double kMinStepMs = 1;
 struct AnalyzedTake {
   std::shared_ptr<const PcmReader> reader;
   std::vector<VoicedSegment> segments;
-  // Its tunedCents are 0.
   PitchCurve curve;
 };
 
@@ -52,16 +49,8 @@ AnalyzedTake loadTake(EngineContext& context, AnalysisCache& cache, const std::s
     throw EngineError(ErrorCode::InvalidArgument, "the sampleRate of rawPath is ", sampleRate,
                       "; expected at least ", kMinSampleRate);
   }
-  take.segments = cache.getSegments(takeId, rawPath, [&] {
-    return analyzePitch(*take.reader, context.platform.threadCount, job.createStage(kDecodeProgress, 1));
-  });
-
-  take.curve.resize(countPitchFrames(take.reader->getFrameCount(), sampleRate));
-  for (const VoicedSegment& segment : take.segments) {
-    for (size_t offset = 0; offset < segment.frameCents.size(); ++offset) {
-      take.curve[segment.firstFrame + offset].detectedCents = segment.frameCents[offset];
-    }
-  }
+  take.segments = cache.getSegments(takeId, rawPath, *take.reader, job.createStage(kDecodeProgress, 1));
+  take.curve = createDetectedCurve(take.segments, countPitchFrames(take.reader->getFrameCount(), sampleRate));
   return take;
 }
 
@@ -89,13 +78,9 @@ Value renderTune(EngineContext& context, AnalysisCache& cache, const Argument& a
   const int sampleRate = take.reader->getFormat().sampleRate;
   std::vector<Grain> grains;
   for (const VoicedSegment& segment : take.segments) {
-    const std::vector<float> corrections = computeCorrections(segment, tuneSettings, sampleRate);
-    appendGrains(segment.marks, corrections, grains);
-    const std::vector<float> frameCorrections = averageOverFrames(segment, corrections, sampleRate);
-    for (size_t offset = 0; offset < frameCorrections.size(); ++offset) {
-      take.curve[segment.firstFrame + offset].tunedCents =
-          segment.frameCents[offset] + frameCorrections[offset];
-    }
+    const std::vector<float> correctionCents = computeCorrections(segment, tuneSettings, sampleRate);
+    appendGrains(segment.marks, correctionCents, grains);
+    setTunedCents(take.curve, segment, correctionCents, sampleRate);
   }
 
   const PendingOutput tunedOutput(settings["tunedPath"].getAbsolutePath());
@@ -113,21 +98,15 @@ Value renderTune(EngineContext& context, AnalysisCache& cache, const Argument& a
 }
 
 Value readPitchCurve(const Argument& arguments, const Job&) {
-  const PitchCurve curve = readPitchCurveFile(arguments.getElement(0, "pitchCurvePath").getAbsolutePath());
+  const std::string path = arguments.getElement(0, "pitchCurvePath").getAbsolutePath();
   const Argument range = arguments.getElement(1, "range");
-  const double durationMs = static_cast<double>(curve.size()) * kPitchFrameMs;
   const double startMs = range["startMs"].getOptionalNumber(-kMaxRangeMs, kMaxRangeMs, 0);
-  const double endMs =
-      std::min(range["endMs"].getOptionalNumber(startMs, kMaxRangeMs, durationMs), durationMs);
+  const double endMs = range["endMs"].getOptionalNumber(startMs, kMaxRangeMs, kMaxRangeMs);
   const double stepMs = range["stepMs"].getOptionalNumber(kMinStepMs, kMaxRangeMs, kPitchFrameMs);
 
   Value::Array detectedCents;
   Value::Array tunedCents;
-  for (int index = 0; startMs + index * stepMs < endMs; ++index) {
-    const int64_t nearestFrame =
-        std::min<int64_t>(std::llround((startMs + index * stepMs) / kPitchFrameMs), std::ssize(curve) - 1);
-    const PitchCurveFrame frame =
-        nearestFrame < 0 ? PitchCurveFrame() : curve[static_cast<size_t>(nearestFrame)];
+  for (const PitchCurveFrame& frame : samplePitchCurve(readPitchCurveFile(path), startMs, endMs, stepMs)) {
     detectedCents.emplace_back(frame.detectedCents);
     tunedCents.emplace_back(frame.tunedCents);
   }
@@ -137,7 +116,8 @@ Value readPitchCurve(const Argument& arguments, const Job&) {
 }  // namespace
 
 void addTuningCommands(CommandTable& table, EngineContext& context) {
-  const auto cache = std::make_shared<AnalysisCache>(context.platform.cacheDirectory);
+  const auto cache =
+      std::make_shared<AnalysisCache>(context.platform.cacheDirectory, context.platform.threadCount);
   table["analyzeTake"] = {CommandQueue::Batch, [&context, cache](const Argument& arguments, const Job& job) {
                             return analyzeTake(context, *cache, arguments, job);
                           }};

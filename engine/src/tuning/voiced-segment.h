@@ -4,15 +4,23 @@
 #include <cstddef>
 #include <vector>
 
+#include "tuning/pitch-units.h"
+
 namespace truetake {
 
-// One glottal cycle. Both fields are in samples of the take, and fractional.
+// One glottal cycle. Its position and period are in samples of the take, and fractional.
 struct PitchMark {
-  // The centre of the cycle's energy.
+  // The glottal pulse, where the cycle's energy is highest.
   double position;
   // The lag at which the waveform repeats. It differs from the distance to the next mark while the
-  // energy moves within the cycle, as it does between two vowels.
-  double period;
+  // pulse moves within the cycle, as it does between two vowels.
+  float period;
+  // 0 for a sinusoid, rising to 1 for a voice that is rich in harmonics.
+  float brightness;
+
+  double getCents(double sampleRate) const { return convertHzToCents(sampleRate / period); }
+  // The instant that `period` describes.
+  double getMidpoint() const { return position + period / 2; }
 };
 
 struct VoicedSegment {
