@@ -28,17 +28,25 @@ function findFirstDipLag (samples, sampleRate) {
     differenceSum += difference
     if (difference < DIP_THRESHOLD * differenceSum / lag) return lag
   }
-  throw new Error(`${samples.length} samples at sampleRate ${sampleRate} have no period`)
+  return null
 }
 
-/** The pitch of a steady stretch of at least two periods. A4 is 6900. Throws if the stretch is not periodic. */
-export function measurePitchCents (samples, sampleRate = 44100) {
+/** Like `measurePitchCents`, but returns null if the stretch is not periodic. */
+export function detectPitchCents (samples, sampleRate = 44100) {
   const marginLength = Math.max(0, Math.floor((samples.length - MAX_SEARCH_WINDOW_MS * sampleRate / 1000) / 2))
   let lag = findFirstDipLag(samples.subarray(marginLength, samples.length - marginLength), sampleRate)
+  if (lag === null) return null
   while (measureDifference(samples, lag + 1) < measureDifference(samples, lag)) lag++
   while (measureDifference(samples, lag - 1) < measureDifference(samples, lag)) lag--
 
   const [previous, middle, next] = [lag - 1, lag, lag + 1].map((nearLag) => measureDifference(samples, nearLag))
   const period = lag + (previous - next) / (2 * (previous - 2 * middle + next))
   return convertHzToCents(sampleRate / period)
+}
+
+/** The pitch of a steady stretch of at least two periods. A4 is 6900. */
+export function measurePitchCents (samples, sampleRate = 44100) {
+  const cents = detectPitchCents(samples, sampleRate)
+  if (cents === null) throw new Error(`${samples.length} samples at sampleRate ${sampleRate} have no period`)
+  return cents
 }
