@@ -65,8 +65,12 @@ MixSegment parseSegment(const Argument& segment, int sampleRate, ReaderPool& rea
 
 }  // namespace
 
+int parseSongSampleRate(const Argument& sampleRate) {
+  return sampleRate.getInteger(kMinSampleRate, kMaxSampleRate);
+}
+
 MixGraph parseMixGraph(const Argument& graph, PcmCache& pcmCache, const Job& job) {
-  const int sampleRate = graph["sampleRate"].getInteger(kMinSampleRate, kMaxSampleRate);
+  const int sampleRate = parseSongSampleRate(graph["sampleRate"]);
   ReaderPool readers(pcmCache, sampleRate, job);
   MixGraph result{.sampleRate = sampleRate};
 

@@ -45,6 +45,9 @@ struct MixGraph {
   double ceilingDb = kOutputCeilingDb;
 };
 
+// Throws InvalidArgument for a rate that the mix cannot render.
+int parseSongSampleRate(const Argument& sampleRate);
+
 // Opens each path once, which decodes a compressed beat that is not in the cache. Throws InvalidArgument,
 // also for a file whose sample rate is not the graph's.
 MixGraph parseMixGraph(const Argument& graph, PcmCache& pcmCache, const Job& job);

@@ -3,8 +3,6 @@
 #include <algorithm>
 #include <utility>
 
-#include "support/engine-error.h"
-
 namespace truetake {
 
 MixRenderer::MixRenderer(MixGraph graph, int64_t startFrame, std::optional<FrameRange> loop)
@@ -36,10 +34,6 @@ int64_t MixRenderer::getSongFrame() const {
 }
 
 void MixRenderer::setGraph(MixGraph graph) {
-  if (graph.sampleRate != cursor_.graph.sampleRate) {
-    throw EngineError(ErrorCode::InvalidArgument, "graph.sampleRate is ", graph.sampleRate,
-                      "; expected that of the running mix, ", cursor_.graph.sampleRate);
-  }
   beginChange();
   cursor_.graph = std::move(graph);
 }

@@ -6,9 +6,6 @@
 namespace truetake {
 namespace {
 
-// The range that a mix graph accepts.
-constexpr int kMinTakeSampleRate = 8000;
-constexpr int kMaxTakeSampleRate = 48000;
 constexpr double kDefaultMaxDurationMs = 600000;
 // Keeps a file below the 4 GB that a WAV header can declare.
 constexpr double kLargestMaxDurationMs = 3600000;
@@ -79,8 +76,7 @@ PlaybackPlan parsePlayClicksArguments(const Argument& arguments) {
 
 TakePlans parseStartRecordingArguments(const Argument& arguments, PcmCache& pcmCache, const Job& job) {
   const std::string& path = arguments.getElement(0, "path").getAbsolutePath();
-  const int sampleRate =
-      arguments.getElement(1, "sampleRate").getInteger(kMinTakeSampleRate, kMaxTakeSampleRate);
+  const int sampleRate = parseSongSampleRate(arguments.getElement(1, "sampleRate"));
   const Argument options = arguments.getElement(2, "options");
   const auto parseFrames = [&](const char* name, double minimumMs, double maximumMs, double defaultMs) {
     return convertMsToFrames(options[name].getOptionalNumber(minimumMs, maximumMs, defaultMs), sampleRate);
