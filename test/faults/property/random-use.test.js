@@ -47,6 +47,7 @@ async function runSteps (steps) {
 
 test('under random use no take vanishes, no number repeats, no raw file changes, and rows and files agree', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT })
+  const property = fc.asyncProperty(stepsArbitrary, runSteps).afterEach(() => runCleanups())
   // Timing decides how steps overlap with background work, so a failure is reported as it is, without shrinking.
-  await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps).afterEach(runCleanups), { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true })
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true })
 })
