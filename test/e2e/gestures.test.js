@@ -54,11 +54,14 @@ test('a drag on the lanes scrolls', async () => {
   expectNear(await seekToFraction(getInitialFraction(4000)), 8000, 500)
 })
 
-test('a pinch zooms in to 2 s around the fingers', async () => {
-  const centreMs = await seekToFraction(0.5)
+test('a pinch zooms in to 2 s at most', async () => {
   await pinchRepeatedly({ fromGap: 40, toGap: 340 })
-  expectNear(await seekToFraction(0.25), centreMs - 500)
-  expectNear(await seekToFraction(0.75), centreMs + 500)
+  expectNear(await seekToFraction(0.75) - await seekToFraction(0.25), 1000)
+})
+
+test('a pinch zooms around the fingers', async () => {
+  await pinchFingers(phone, await getTuneLanePoint(phone, getInitialFraction(5000)), { fromGap: 60, toGap: 200 })
+  expectNear(await seekToFraction(getInitialFraction(5000)), 5000, 200)
 })
 
 test('a pinch zooms out to the whole song', async () => {
