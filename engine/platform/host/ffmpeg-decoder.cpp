@@ -26,10 +26,9 @@ struct Track {
 
 // The file is the child's standard input, so that FFmpeg sees neither its extension nor a URL in its name.
 std::unique_ptr<FfmpegProcess> startReading(const std::string& program, const std::string& path,
-                                            const std::vector<std::string>& options) {
-  std::vector<std::string> commandLine = {
-      program, "-protocol_whitelist", "file", "-format_whitelist", kAllowedFormats, "-i", "file:/dev/stdin"};
-  commandLine.insert(commandLine.end(), options.begin(), options.end());
+                                            const std::string& options) {
+  const std::string commandLine = joinText(program, " -protocol_whitelist file -format_whitelist ",
+                                           kAllowedFormats, " -i file:/dev/stdin ", options);
   const StdioFile input = adoptStdioFile(std::fopen(path.c_str(), "rb"), path.c_str());
   return std::make_unique<FfmpegProcess>(commandLine, FfmpegProcess::Streams{.input = fileno(input.get())});
 }
@@ -37,8 +36,8 @@ std::unique_ptr<FfmpegProcess> startReading(const std::string& program, const st
 Track probeTrack(const std::string& path) {
   const auto process =
       startReading("ffprobe", path,
-                   {"-select_streams", "a:0", "-of", "default=noprint_wrappers=1", "-show_entries",
-                    "stream=codec_name,sample_rate,channels,duration,nb_frames"});
+                   "-select_streams a:0 -of default=noprint_wrappers=1 "
+                   "-show_entries stream=codec_name,sample_rate,channels,duration,nb_frames");
   std::istringstream lines(process->readRemainingText());
   std::map<std::string, std::string> fields;
   for (std::string name; std::getline(lines, name, '=');) std::getline(lines, fields[name]);
@@ -59,21 +58,11 @@ Track probeTrack(const std::string& path) {
   return {format, frameCount, fields["codec_name"] == "aac" && matchesPacketCount};
 }
 
-std::vector<std::string> createDecodeOptions(const Track& track) {
+std::string createDecodeOptions(const Track& track) {
   const std::string filter =
       track.hasEndPadding ? joinText("atrim=end_sample=", track.declaredFrameCount) : "anull";
-  return {"-nostdin",
-          "-map",
-          "0:a:0",
-          "-af",
-          filter,
-          "-ar",
-          joinText(track.format.sampleRate),
-          "-ac",
-          joinText(track.format.channelCount),
-          "-f",
-          "f32le",
-          "pipe:1"};
+  return joinText("-nostdin -map 0:a:0 -af ", filter, " -ar ", track.format.sampleRate, " -ac ",
+                  track.format.channelCount, " -f f32le pipe:1");
 }
 
 class FfmpegDecoder final : public AudioDecoder {

@@ -9,31 +9,11 @@ namespace {
 
 constexpr size_t kCopyBlockByteCount = 64 * 1024;
 
-std::vector<std::string> createCommandLine(AudioFormat format, int bitsPerSecond) {
-  const std::string sampleRate = joinText(format.sampleRate);
+std::string createCommandLine(AudioFormat format, int bitsPerSecond) {
   // With the sample rate as its time scale, the container declares the length to the frame.
-  return {"ffmpeg",
-          "-v",
-          "error",
-          "-xerror",
-          "-f",
-          "f32le",
-          "-ar",
-          sampleRate,
-          "-ac",
-          joinText(format.channelCount),
-          "-i",
-          "pipe:0",
-          "-c:a",
-          "aac",
-          "-b:a",
-          joinText(bitsPerSecond),
-          "-movie_timescale",
-          sampleRate,
-          "-f",
-          "ipod",
-          "-y",
-          "file:/dev/stdout"};
+  return joinText("ffmpeg -v error -xerror -f f32le -ar ", format.sampleRate, " -ac ", format.channelCount,
+                  " -i pipe:0 -c:a aac -b:a ", bitsPerSecond, " -movie_timescale ", format.sampleRate,
+                  " -f ipod -y file:/dev/stdout");
 }
 
 // ffmpeg writes to an unnamed file, which is then copied through File. So the virtual disk counts the

@@ -8,7 +8,9 @@
 
 #include <cerrno>
 #include <csignal>
+#include <iterator>
 #include <mutex>
+#include <vector>
 
 #include "support/engine-error.h"
 
@@ -23,9 +25,11 @@ using Streams = FfmpegProcess::Streams;
 std::mutex spawnMutex;
 
 // Returns an errno value, or 0.
-int spawnChild(pid_t& processId, std::vector<std::string> commandLine, Streams streams, int childSocket) {
+int spawnChild(pid_t& processId, const std::string& commandLine, Streams streams, int childSocket) {
+  std::istringstream words(commandLine);
+  std::vector<std::string> arguments(std::istream_iterator<std::string>(words), {});
   std::vector<char*> argumentVector;
-  for (std::string& argument : commandLine) argumentVector.push_back(argument.data());
+  for (std::string& argument : arguments) argumentVector.push_back(argument.data());
   argumentVector.push_back(nullptr);
 
   posix_spawn_file_actions_t actions;
@@ -55,7 +59,7 @@ StdioFile adoptStdioFile(FILE* file, const char* operation) {
   return {file, std::fclose};
 }
 
-FfmpegProcess::FfmpegProcess(const std::vector<std::string>& commandLine, Streams streams) {
+FfmpegProcess::FfmpegProcess(const std::string& commandLine, Streams streams) {
   const std::lock_guard lock(spawnMutex);
   int sockets[2];
   if (socketpair(AF_UNIX, SOCK_STREAM, 0, sockets) != 0) throw createSystemError(errno, "socketpair");
@@ -66,10 +70,11 @@ FfmpegProcess::FfmpegProcess(const std::vector<std::string>& commandLine, Stream
   if (errorNumber == 0) return;
 
   close(socket_);
-  if (errorNumber != ENOENT && errorNumber != EACCES)
-    throw createSystemError(errorNumber, "spawn " + commandLine[0]);
+  const std::string program = commandLine.substr(0, commandLine.find(' '));
+  const bool isMissing = errorNumber == ENOENT || errorNumber == EACCES;
+  if (!isMissing) throw createSystemError(errorNumber, "spawn " + program);
   throw EngineError(ErrorCode::CodecUnavailable, "this format needs ffmpeg on a development machine, and \"",
-                    commandLine[0], "\" is not on PATH");
+                    program, "\" is not on PATH");
 }
 
 FfmpegProcess::~FfmpegProcess() {

@@ -6,7 +6,6 @@
 #include <cstdio>
 #include <memory>
 #include <string>
-#include <vector>
 
 namespace truetake {
 
@@ -28,8 +27,9 @@ class FfmpegProcess {
     int error = kDiscarded;
   };
 
-  // commandLine[0] is looked up on PATH. Throws CodecUnavailable if it is not there.
-  FfmpegProcess(const std::vector<std::string>& commandLine, Streams streams);
+  // commandLine is split at spaces into the argument vector, so it holds no path: a file is passed in
+  // `streams`. Throws CodecUnavailable if the program is not on PATH.
+  FfmpegProcess(const std::string& commandLine, Streams streams);
   FfmpegProcess(const FfmpegProcess&) = delete;
   // Kills and reaps a child that is still running.
   ~FfmpegProcess();
