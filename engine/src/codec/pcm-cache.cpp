@@ -70,13 +70,12 @@ File PcmCache::decodeIntoCache(const std::string& sourcePath, const std::string&
   const auto decoder = downmixSurround(openAudioFile(sourcePath, systemCodec_, threadCount_).decoder);
   const PendingOutput output(cachePath);
   WavWriter writer(output.getTemporaryPath(), decoder->getFormat(), SampleFormat::Float32);
-  // Opened before decoding, so that this call succeeds even if the directory is emptied meanwhile.
-  File file(output.getTemporaryPath(), File::Mode::Read);
   decodeBlocks(*decoder, job, std::bind_front(&WavWriter::appendFrames, &writer));
   writer.finishFile();
   runIgnoringMissingFile([&] { output.commitFile(); });
   evictCacheFiles(pcmDirectory_, kMaxCacheByteCount);
-  return file;
+  // The open file is readable even if the cache directory was emptied during decoding.
+  return writer.releaseFile();
 }
 
 }  // namespace truetake

@@ -20,6 +20,8 @@ class WavWriter final : public AudioEncoder {
   void appendFrames(const float* frames, size_t frameCount) override;
   void finishFile() override;
   void syncToStorage() const { file_.syncToStorage(); }
+  // Hands over the open file. The writer cannot be used after this.
+  File releaseFile() { return std::move(file_); }
 
  private:
   File file_;
