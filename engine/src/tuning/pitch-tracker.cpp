@@ -10,8 +10,8 @@ namespace {
 
 // Costs are in units of a candidate's score. Noise scores below this threshold, and a breathy vowel above.
 constexpr float kVoicingThreshold = 0.4f;
-// The threshold rises for a frame that is far below the reference level, and passes 1 at 25 dB.
-constexpr float kQuietDeficitDb = 20;
+// The threshold rises for a frame that is far below the reference level, and passes 1 at 26 dB.
+constexpr float kQuietDeficitDb = 21;
 constexpr float kQuietCostPerDb = 0.12f;
 
 // A single frame that disagrees with its neighbours changes neither the voicing nor the octave.
