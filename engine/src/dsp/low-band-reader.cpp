@@ -8,6 +8,8 @@ namespace {
 
 // Filter length in cycles of the cutoff frequency. The stop band then begins at twice the cutoff.
 constexpr double kFilterCycleCount = 2;
+// A damaged float file can hold any value. Within this limit, a product of two energies stays finite.
+constexpr float kMaxMagnitude = 1e6f;
 
 }  // namespace
 
@@ -39,6 +41,7 @@ std::vector<float> LowBandReader::readSamples(int64_t startIndex, size_t sampleC
     computeSlidingDotProducts(phaseInput.data(), phaseTaps_[phase], phaseOutput);
     for (size_t index = 0; index < sampleCount; ++index) samples[index] += phaseOutput[index];
   }
+  for (float& sample : samples) sample = std::min(std::max(sample, -kMaxMagnitude), kMaxMagnitude);
   return samples;
 }
 

@@ -1,10 +1,12 @@
-// Measurements of one glottal cycle. `center` points at its middle, with three periods of audio to either
-// side.
+// Measurements of one glottal cycle. `center` points at its middle.
 #pragma once
 
 #include <vector>
 
 namespace truetake {
+
+// The periods of audio that must exist to either side of `center`.
+constexpr int kCycleContextPeriodCount = 3;
 
 // Keeps its buffers between calls, so each thread needs its own.
 class CycleMeter {

@@ -16,7 +16,7 @@ constexpr int64_t kBlockSampleCount = 16384;
 // The share of the time between two pulses that a bright voice's crossfade takes. A longer one averages
 // away breath noise, and a shorter one roughens the timbre.
 constexpr float kPulseFadeShare = 0.6f;
-// The fade ends early, before the vocal folds open for the next pulse and the breath noise peaks.
+// On real voices, a slightly early fade changes the harmonics-to-noise ratio less than a centred one.
 constexpr float kPulseFadeCenter = 0.43f;
 
 // `phase` runs from 0 at one grain to 1 at the next. A bright voice fades between its pulses, which keeps

@@ -64,6 +64,7 @@ CandidateFrame findFrameCandidates(const Correlogram& correlogram, size_t frameO
     if (!isPeak) continue;
     const double period = static_cast<double>(lag) + interpolatePeakOffset(peak);
     const double frequencyHz = sampleRate / period;
+    if (frequencyHz > kMaxPitchHz) continue;
     const float height = std::min(interpolatePeakHeight(peak), 1.0f);
     const float score = height - computeMultiplePenalty(frequencyHz, height, shorterLagHeight) -
                         computeDecayPenalty(correlations, period, height, sampleRate);

@@ -43,11 +43,11 @@ std::vector<PitchMark> findPitchMarks(const PcmReader& take, const VoicedSegment
   const int factor = reader.getDecimationFactor();
 
   const auto getTrackedPeriod = [&](double position) {
-    return sampleRate / convertCentsToHz(interpolateFrames(segment.frameCents,
-                                                           getFrameOffset(segment, position, sampleRate)));
+    const double frameOffset = getFrameOffset(segment, position, sampleRate);
+    return sampleRate / convertCentsToHz(interpolateFrames(segment.frameCents, frameOffset));
   };
   const auto [startPosition, endPosition] = getMarkBounds(take, segment, limitFrame, sampleRate);
-  const auto margin = static_cast<int64_t>(3 * sampleRate / kMinPitchHz);
+  const auto margin = static_cast<int64_t>(kCycleContextPeriodCount * sampleRate / kMinPitchHz);
 
   std::vector<PitchMark> marks;
   CycleMeter meter;
@@ -63,8 +63,8 @@ std::vector<PitchMark> findPitchMarks(const PcmReader& take, const VoicedSegment
       samples = reader.readSamples(samplesStart, static_cast<size_t>(readCount));
     }
     const float* center = samples.data() + (index - samplesStart);
-    const double period =
-        meter.measurePeriod(center, getTrackedPeriod(position + getTrackedPeriod(position) / 2));
+    const double midpoint = position + getTrackedPeriod(position) / 2;
+    const double period = meter.measurePeriod(center, getTrackedPeriod(midpoint));
     const CycleShape nextCycle = measureCycleShape(center + std::lround(period), period);
     marks.push_back({position * factor, static_cast<float>(period * factor), nextCycle.brightness});
     position += period + nextCycle.pulseOffset;

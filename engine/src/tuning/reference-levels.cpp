@@ -17,8 +17,7 @@ constexpr float kDecayDbPerFrame = 0.005f;
 constexpr size_t kWindowRadiusFrames = 40;
 constexpr size_t kWindowStepFrames = 5;
 constexpr int kMinPeriodicFrameCount = 35;
-// A phrase lowers the reference to this much above its own peak, so a quiet verse beside a loud hook is
-// tuned.
+// A phrase lowers the reference to this much above its own peak, so that a quiet verse is tuned too.
 constexpr float kPhraseHeadroomDb = 10;
 // No singer has a wider range in one take. A steady sound below it is mains hum.
 constexpr float kDynamicRangeDb = 45;
@@ -39,8 +38,9 @@ std::vector<float> computeCeilingsDb(const std::vector<float>& levelsDb) {
     const std::span window(&levelsDb[start], end - start);
     if (std::count_if(window.begin(), window.end(), isPeriodic) < kMinPeriodicFrameCount) continue;
     const float ceilingDb = *std::max_element(window.begin(), window.end()) + kPhraseHeadroomDb;
-    for (size_t frame = start; frame < end; ++frame)
+    for (size_t frame = start; frame < end; ++frame) {
       ceilingsDb[frame] = std::min(ceilingsDb[frame], ceilingDb);
+    }
   }
   return ceilingsDb;
 }

@@ -61,6 +61,12 @@ test.each([
   expect(measureNoteError(tuned, A3)).toBeLessThan(1)
 })
 
+test('tunes the note that follows a damaged sample in a float take', async () => {
+  const take = concatenateSignals(createVoice({ cents: A3 - 1800, durationMs: 300 }), Float32Array.of(1e30), createVoice({ cents: A3 + 30, durationMs: 1500 }))
+  const { tuned } = await tuneSamples(take, { bitDepth: 32 })
+  expect(measureNoteError(tuned, A3, { startMs: 1200 })).toBeLessThan(1)
+})
+
 test('tunes a quiet verse before and after a hook that is 38 dB louder', async () => {
   const verse = createVoice({ cents: A3 + 30, amplitude: 0.01 })
   const { tuned } = await tuneSamples(concatenateSignals(verse, createVoice({ cents: A4 - 30, amplitude: 0.8 }), verse))
