@@ -25,6 +25,8 @@ const SCREENS = [
   { name: '360x640', ...SMALL_PHONE, textScale: '100%' },
   { name: '360x640-large-text', ...SMALL_PHONE, textScale: '130%' }
 ]
+// Icons and the text that sets allowFontScaling to false, which react-native-web ignores.
+const UNSCALED_TEXT_SELECTOR = '[aria-hidden][dir], [data-testid=clock], [data-testid=display-text]'
 const SETTLE_MS = 600
 
 async function resetPhone (phone, { dataDirectory }, documentsDirectory) {
@@ -61,7 +63,7 @@ async function captureScreens (namePattern) {
       await phone.setScreen(screen)
       setMessageFilter(launchFilter)
       await phone.launchApp()
-      await phone.page.addStyleTag({ content: `#root { text-size-adjust: ${screen.textScale} } [aria-hidden][dir] { text-size-adjust: 100% }` })
+      await phone.page.addStyleTag({ content: `#root { text-size-adjust: ${screen.textScale} } ${UNSCALED_TEXT_SELECTOR} { text-size-adjust: 100% }` })
       await visitStates({ ...phone, setMessageFilter, captureState }).catch((error) => {
         console.error(error)
         process.exitCode = 1

@@ -135,7 +135,7 @@ describe('recording', () => {
     const { permissions } = await renderStudio()
     permissions.checkMicrophone.mockResolvedValue(false)
     await pressControl('Record')
-    await pressControl('Open Settings')
+    await pressControl('Settings')
     expect(permissions.openSettings).toHaveBeenCalledTimes(1)
   })
 

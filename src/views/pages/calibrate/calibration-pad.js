@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { CLICK_COUNT, matchTapsToClicks, registerTap, selectCalibrationRun } from '#core/calibration/index.js'
 import { MAX_CHROME_FONT_SCALE, colors, spacing, textStyles } from '#styles/index.js'
+import { DisplayText } from '#views/components/display-text.js'
 import { PAD_STYLE, TapPad } from '#views/components/tap-pad.js'
 import { formatOffset } from '#views/format.js'
 
@@ -23,7 +24,7 @@ function describeRun ({ phase, countdownNumber, estimate }) {
     case 'tooFewTaps': return { headline: 'Too few taps,\ntry again', advice: 'Tap once on every click you hear' }
     case 'estimated': return { count: formatOffset(estimate.offsetMs), advice: 'Save it and new takes will land on the beat' }
     case 'saved': return { count: formatOffset(estimate.offsetMs), advice: 'Saved. New takes use this timing.' }
-    default: return { headline: 'Get your\ntiming right', advice: `You'll hear ${CLICK_COUNT} clicks. Tap here on each one, so that your takes land on the beat.` }
+    default: return { headline: 'Get your\ntiming right', advice: `You'll hear ${CLICK_COUNT} clicks. Tap here on each one.` }
   }
 }
 
@@ -36,7 +37,7 @@ export function CalibrationPad () {
     <>
       {headline
         ? <Text maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} style={[textStyles.title, styles.headline]}>{headline}</Text>
-        : <Text allowFontScaling={false} style={textStyles.count}>{count}</Text>}
+        : <DisplayText style={textStyles.count}>{count}</DisplayText>}
       <View style={styles.marks}>
         {Array.from({ length: CLICK_COUNT }, (_, index) => <View key={index} style={[styles.mark, index < tapCount && styles.tappedMark]} />)}
       </View>

@@ -34,7 +34,7 @@ function describeRecordingNotice ({ type, error, reason, isTakeKept }) {
     tone: 'error',
     title: 'Microphone is off',
     text: 'Allow it to record.',
-    button: { label: 'Open Settings', action: openMicrophoneSettings() }
+    button: { label: 'Settings', action: openMicrophoneSettings() }
   }
 }
 

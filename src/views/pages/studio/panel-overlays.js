@@ -1,10 +1,11 @@
 // What covers the timeline: the beat being prepared, and the count before a take.
-import { StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { PRE_ROLL_BEAT_COUNT, selectRecording } from '#core/recording/index.js'
 import { selectPreparation } from '#core/studio/index.js'
 import { colors, spacing, textStyles } from '#styles/index.js'
+import { DisplayText } from '#views/components/display-text.js'
 import { ProgressPanel } from '#views/components/progress.js'
 
 const styles = StyleSheet.create({
@@ -38,7 +39,7 @@ export function PreRollCount () {
   return count !== null && (
     <View style={styles.overlay}>
       <View accessible role='timer' aria-label={`Count ${count}`} style={styles.count}>
-        <Text allowFontScaling={false} style={textStyles.count}>{count}</Text>
+        <DisplayText style={textStyles.count}>{count}</DisplayText>
         <View style={styles.marks}>
           {Array.from({ length: PRE_ROLL_BEAT_COUNT }, (_, index) => <View key={index} style={[styles.mark, index < count && styles.countedMark]} />)}
         </View>

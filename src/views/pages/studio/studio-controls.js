@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
   stopSquare: { width: 32, height: 32, backgroundColor: colors.primaryAction },
   footer: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   routeText: { flexShrink: 1 },
-  layerSwitch: { marginLeft: 'auto' }
+  offset: { flexShrink: 0 },
+  layerSwitch: { marginLeft: 'auto', paddingLeft: spacing.sm }
 })
 
 function SheetButton ({ icon, label, ...props }) {
@@ -76,11 +77,11 @@ function Footer ({ isRecording }) {
   const isNextTakeLayer = useSelector((state) => selectRecording(state).isNextTakeLayer)
   // A first take has nothing to be layered on, so the switch waits for one.
   const hasTakes = useSelector((state) => selectTakes(state).length > 0)
-  const routeText = calibration ? `${displayName} · ${formatOffset(calibration.offsetMs)}` : displayName
   return (
     <View style={styles.footer}>
       <Icon name={ROUTE_ICONS[routeType]} size={15} color={colors.captionText} />
-      <ChromeText style={[textStyles.caption, styles.routeText]}>{isRecording ? 'Saved as you sing' : routeText}</ChromeText>
+      <ChromeText style={[textStyles.caption, styles.routeText]}>{isRecording ? 'Saved as you sing' : displayName}</ChromeText>
+      {calibration && !isRecording && <ChromeText style={[textStyles.caption, styles.offset]}>· {formatOffset(calibration.offsetMs)}</ChromeText>}
       {(hasTakes || isNextTakeLayer) && !isRecording && (
         <View style={styles.layerSwitch}>
           <SwitchField label='Layer' labelStyle={textStyles.caption} isOn={isNextTakeLayer} onChange={(isOn) => dispatch(setIsNextTakeLayer(isOn))} />

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { OVERLAY_SHADOW, PAGE_MARGIN, colors, spacing, textStyles } from '#styles/index.js'
-import { ChromeText } from '#views/components/chrome-text.js'
+import { DisplayText } from '#views/components/display-text.js'
 import { IconButton } from '#views/components/icon-button.js'
 import { PlayButton } from '#views/components/play-button.js'
 import { SnackbarStack } from '#views/components/snackbar-stack.js'
@@ -53,7 +53,7 @@ export function Sheet ({ title, subtitle, headerControl, footer, onClose, childr
           <View style={styles.header}>
             <View style={styles.grabber} />
             <View style={styles.titleRow}>
-              <ChromeText role='heading' style={[textStyles.title, styles.title]}>{title}</ChromeText>
+              <DisplayText role='heading' style={[textStyles.title, styles.title]}>{title}</DisplayText>
               {headerControl}
               <PlayButton />
               <IconButton icon='close' label='Close' onPress={onClose} />

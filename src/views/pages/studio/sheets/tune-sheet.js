@@ -24,7 +24,7 @@ const SLIDERS = [
 ]
 
 const styles = StyleSheet.create({
-  comparison: { width: 112, flexDirection: 'row', marginRight: spacing.xs }
+  comparison: { width: 120, flexDirection: 'row', marginRight: spacing.xs }
 })
 
 function ComparisonToggle () {

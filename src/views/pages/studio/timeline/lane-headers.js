@@ -19,7 +19,7 @@ import { LANE_HEADER_HEIGHT } from './lane-layout.js'
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, paddingHorizontal: spacing.sm, pointerEvents: 'none' },
   header: { height: LANE_HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  name: { flexShrink: 0, color: colors.panelText },
+  name: { flexShrink: 0, color: colors.panelText, backgroundColor: colors.panelLane },
   caption: { flex: 1, textAlign: 'right' },
   tunedCaption: { color: colors.tunedPitch },
   progress: { position: 'absolute', left: 0, right: 0, top: 0, height: 2 },

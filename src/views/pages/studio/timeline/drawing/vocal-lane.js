@@ -6,7 +6,7 @@ import { drawWaveform } from './waveform.js'
 
 const LABEL_HEIGHT = 15
 const LABEL_PADDING = 4
-const HANDLE_WIDTH = 7
+const HANDLE_WIDTH = 6
 // In a lower block the label lies over the waveform.
 const MIN_STACKED_HEIGHT = 40
 const SCROLL_BAR_WIDTH = 2
@@ -47,9 +47,9 @@ function drawBlockWaveform (frame, block, rect) {
 }
 
 // The label stays at the left edge of the view while its block scrolls past.
-function drawLabel (frame, rect, { label, textColor, backgroundColor }) {
+function drawLabel (frame, rect, { label, indent, textColor, backgroundColor }) {
   'worklet'
-  const x = Math.max(0, rect.x)
+  const x = Math.max(0, rect.x + indent)
   drawClipped(frame, rect, () => {
     fillRect(frame, backgroundColor, { x, y: rect.y, width: label.length * CHARACTER_WIDTH + 2 * LABEL_PADDING, height: LABEL_HEIGHT })
     drawText(frame, textColor, label, { x: x + LABEL_PADDING, y: rect.y + 12 })
@@ -58,10 +58,7 @@ function drawLabel (frame, rect, { label, textColor, backgroundColor }) {
 
 function drawTrimHandles (frame, { x, y, width, height }) {
   'worklet'
-  if (width < 4 * HANDLE_WIDTH) return
-  for (const handleX of [x, x + width - HANDLE_WIDTH]) {
-    fillRect(frame, colors.panelText, { x: handleX, y: y + LABEL_HEIGHT + 1, width: HANDLE_WIDTH, height: height - LABEL_HEIGHT - 4 })
-  }
+  for (const handleX of [x, x + width - HANDLE_WIDTH]) fillRect(frame, colors.panelText, { x: handleX, y, width: HANDLE_WIDTH, height })
 }
 
 function chooseBlockColors ({ isActive, isLive, heardRanges }) {
@@ -79,11 +76,12 @@ function drawBlock (frame, block) {
   if (!isInTimeRange || rect.y + rect.height < rows.top || rect.y > rows.top + rows.height) return
 
   const blockColors = chooseBlockColors(block)
+  const hasHandles = block.isActive && rect.width >= 5 * HANDLE_WIDTH
   fillRect(frame, blockColors.fill, rect)
   drawBlockWaveform(frame, block, rect)
-  drawLabel(frame, rect, { label: block.label, textColor: blockColors.label, backgroundColor: blockColors.labelFill })
+  drawLabel(frame, rect, { label: block.label, indent: hasHandles ? HANDLE_WIDTH : 0, textColor: blockColors.label, backgroundColor: blockColors.labelFill })
   outlineRect(frame, blockColors.outline, rect)
-  if (block.isActive) drawTrimHandles(frame, rect)
+  if (hasHandles) drawTrimHandles(frame, rect)
 }
 
 // While a handle is dragged, the whole recording shows in grey behind the part that is kept.
