@@ -63,11 +63,11 @@ test('keeps its timing through underruns', async () => {
     return await getDropoutCount() - previousCount
   }
   await waitUntil(async () => await countDropoutsInNext(400) > 0)
-  // These steps run at about real time, so the render thread catches up.
-  await waitUntil(async () => await countDropoutsInNext(10) === 0)
+  // These steps run far slower than real time, so the render thread catches up.
+  await waitUntil(async () => await countDropoutsInNext(1) === 0)
   await audioEngine.pausePlayback()
 
-  const [played, expected] = [outputCapturePath, graph.beat.path].map((path) => sliceMs(readSamples(path), clockMs - 10, clockMs))
+  const [played, expected] = [outputCapturePath, graph.beat.path].map((path) => sliceMs(readSamples(path), clockMs - 1, clockMs))
   expect(measureMaxDifference(played, expected)).toBe(0)
 })
 

@@ -4,5 +4,5 @@ import { createHostEngine } from '#dev/engine/host-engine.js'
 
 const [cacheDirectory, microphonePath, takePath, durationMs] = process.argv.slice(2)
 const audioEngine = createHostEngine({ cacheDirectory })
-await audioEngine.configureVirtualDevice({ microphonePath, hardwareSampleRate: 48000, clockSpeed: 1000, clockLimitMs: Number(durationMs) })
+await audioEngine.configureVirtualDevice({ microphonePath, hardwareSampleRate: 48000, framesPerCallback: 1024, clockSpeed: 1000, clockLimitMs: Number(durationMs) })
 await audioEngine.startRecording(takePath, 44100)

@@ -14,6 +14,8 @@ import { readWav, writeWav } from '#test/support/wav-file.js'
 import { SAMPLE_RATE, convertMsToFrames, readSamples, startTake } from './transport-support.js'
 
 const RECORDER_SCRIPT_PATH = fileURLToPath(new URL('record-until-killed.js', import.meta.url))
+// Under a sanitizer, capture can run several times slower than real time.
+const CAPTURE_TIMEOUT_MS = 120000
 
 test('recovers all but 0.1 s of a 20 s take after SIGKILL', async () => {
   const microphoneSamples = createSine({ durationMs: 20000 })
@@ -21,7 +23,7 @@ test('recovers all but 0.1 s of a 20 s take after SIGKILL', async () => {
   const scriptArguments = [createTemporaryDirectory(), writeWav([microphoneSamples]), path, 20000]
   const recorder = spawn(process.execPath, [RECORDER_SCRIPT_PATH, ...scriptArguments], { stdio: 'inherit' })
   registerCleanup(() => recorder.kill('SIGKILL'))
-  await waitUntil(() => statSync(path, { throwIfNoEntry: false })?.size > 44 + 2 * convertMsToFrames(19900))
+  await waitUntil(() => statSync(path, { throwIfNoEntry: false })?.size > 44 + 2 * convertMsToFrames(19900), CAPTURE_TIMEOUT_MS)
   recorder.kill('SIGKILL')
   await once(recorder, 'exit')
 
