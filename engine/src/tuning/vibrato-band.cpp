@@ -11,7 +11,7 @@
 namespace truetake {
 namespace {
 
-// The filter's gain is 1/2 at these frequencies. With this length it is within 2 % of 1 from 4 to 8 Hz.
+// The filter's gain is 1/2 at these frequencies. With this length it is flat from 4 to 8 Hz.
 constexpr double kLowCutoffHz = 3;
 constexpr double kHighCutoffHz = 9.5;
 constexpr size_t kFilterRadiusFrames = 75;

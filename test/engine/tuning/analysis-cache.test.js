@@ -2,6 +2,7 @@ import { readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node
 import path from 'node:path'
 
 import { createTemporaryDirectory } from '#test/support/cleanup.js'
+import { interruptDuringWrite } from '#test/support/engine-faults.js'
 import { collectEvents, createTestEngine } from '#test/support/test-engine.js'
 import { TAKE_ID, createTuneSettings } from '#test/support/tuned-take.js'
 import { readWav, writeWav } from '#test/support/wav-file.js'
@@ -54,6 +55,12 @@ test('renders the same file after the cache directory is removed', async () => {
   const expectedBytes = await renderTunedBytes()
   rmSync(path.dirname(entryDirectory), { recursive: true })
   expect(expectedBytes.equals(await renderTunedBytes())).toBe(true)
+})
+
+test('completes a render if the cache is emptied while the entry is written', async () => {
+  const emptyCache = () => rmSync(entryDirectory, { recursive: true })
+  await interruptDuringWrite(audioEngine, entryDirectory, () => audioEngine.renderTune(TAKE_ID, settings), emptyCache)
+  expect(measureNoteError(readWav(settings.tunedPath).channels[0], A3)).toBeLessThan(1)
 })
 
 test.each([

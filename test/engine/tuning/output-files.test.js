@@ -3,10 +3,10 @@ import { readFileSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { createTemporaryPath } from '#test/support/cleanup.js'
+import { cancelDuringWrite } from '#test/support/engine-faults.js'
 import { concatenateSignals } from '#test/support/signals.js'
 import { collectEvents, createTestEngine } from '#test/support/test-engine.js'
 import { TAKE_ID, createTuneSettings } from '#test/support/tuned-take.js'
-import { waitUntil } from '#test/support/wait-until.js'
 import { readWav, writeWav } from '#test/support/wav-file.js'
 
 import { A3, createSibilant, createVoice } from './generated-voice.js'
@@ -84,15 +84,9 @@ describe('a second render leaves the files of the first', () => {
   })
 
   test('when it is cancelled while it writes', async () => {
-    await audioEngine.injectDeviceFault({ type: 'diskStall', durationMs: 60000 })
-    const render = audioEngine.renderTune(TAKE_ID, settings)
-    await waitUntil(() => readdirSync(path.dirname(settings.tunedPath)).some((fileName) => fileName.endsWith('.partial')))
-    audioEngine.cancelCall(render.callId)
-
-    await Promise.all([
-      audioEngine.injectDeviceFault({ type: 'diskStall', durationMs: 0 }),
-      expect(render).rejects.toMatchObject({ code: 'CANCELLED' })
-    ])
+    const pitchCurvePath = createTemporaryPath('take.pitch')
+    const startRender = () => audioEngine.renderTune(TAKE_ID, { ...settings, pitchCurvePath })
+    await expect(cancelDuringWrite(audioEngine, path.dirname(pitchCurvePath), startRender)).rejects.toMatchObject({ code: 'CANCELLED' })
     expect(computeChecksums(settings)).toEqual(checksums)
   })
 })
