@@ -50,8 +50,7 @@ export async function expectConsistentLibrary (app) {
   })
 }
 
-/** Presses Play in the open song. */
-export async function expectPlaybackToEnd (app) {
+async function expectPlaybackToEnd (app) {
   const playbackEnds = collectEvents(app.services.audioEngine, 'playbackEnd')
   app.dispatch(startPlayback())
   await app.waitForState((state) => !selectIsPlaying(state) && !selectIsSettling(state))
