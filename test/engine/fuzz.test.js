@@ -6,10 +6,10 @@ import { createTemporaryPath } from '#test/support/cleanup.js'
 import { convertAudio } from '#test/support/encoded-audio.js'
 import { writeTemporaryFile } from '#test/support/files.js'
 import { createRandom, createSine } from '#test/support/signals.js'
+import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { createTestEngine } from '#test/support/test-engine.js'
 import { writeWav } from '#test/support/wav-file.js'
 
-const IS_STRESS_RUN = Boolean(process.env.TRUETAKE_STRESS)
 const CASE_COUNT = IS_STRESS_RUN ? 20000 : 200
 // An audio file that the engine's decoders refuse goes on to ffprobe, which is slow to start.
 const DECODE_CASE_COUNT = CASE_COUNT / 10

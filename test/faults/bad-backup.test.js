@@ -1,8 +1,9 @@
-import { readFileSync, writeFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { createManifestJson, listBackupFiles } from '#core/backup/index.js'
-import { createTemporaryDirectory, createTemporaryPath } from '#test/support/cleanup.js'
+import { createTemporaryDirectory } from '#test/support/cleanup.js'
+import { writeTemporaryFile } from '#test/support/files.js'
 import { createTestPhone, launchTestApp } from '#test/support/test-app.js'
 import { restoreBackup } from '#test/support/user-actions.js'
 
@@ -41,8 +42,7 @@ async function restoreEncodedBackup (encode, prepareApp = () => {}) {
   const app = await launchTestApp(createTestPhone(path.join(outerDirectory, 'apps', 'truetake')))
   const song = await addTunedSong(app)
   const files = Object.fromEntries(listBackupFiles(song).map((name) => [name, readFileSync(getDocumentsPath(app, name))]))
-  const archivePath = createTemporaryPath('backup.zip')
-  writeFileSync(archivePath, encode({ manifest: JSON.parse(createManifestJson([song])), files, outerDirectory }))
+  const archivePath = writeTemporaryFile(encode({ manifest: JSON.parse(createManifestJson([song])), files, outerDirectory }))
 
   const initialHashes = hashFiles(outerDirectory)
   const extractArchive = jest.spyOn(app.services.audioEngine, 'extractArchive')

@@ -3,11 +3,12 @@ import path from 'node:path'
 
 import { saveFile, shareFile } from '#core/sharing/index.js'
 import { selectListedSongs } from '#core/songs/index.js'
+import { listFiles } from '#test/support/files.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { exportSong, openNewSong, recordTake, restoreBackup, writeToneBeat } from '#test/support/user-actions.js'
 
 import { saveBackup } from './support/scenarios.js'
-import { getCachePath, listFiles, readJson } from './support/stored-files.js'
+import { getCachePath, readJson } from './support/stored-files.js'
 
 const formatsDirectory = process.env.TRUETAKE_FORMATS_DIRECTORY
 
@@ -54,7 +55,8 @@ describe.each(DISPLAY_NAMES)('a beat named %j', (name) => {
     await openNamedSong(app)
     await recordTake(app, { durationMs: 300 })
     const { file } = (await exportSong(app, { content: 'vocal' })).report
-    expect(listFiles(getCachePath(app, 'exports'))).toEqual([expect.stringMatching(/^[^./][^/\\]*\.wav$/)])
+    expect(listFiles(getCachePath(app, 'exports'))).toEqual([getCachePath(app, 'exports', path.basename(file.path))])
+    expect(path.basename(file.path)).toMatch(/^[^.][^\\]*\.wav$/)
 
     await sendFile(app, shareFile(file))
     await sendFile(app, saveFile(file))

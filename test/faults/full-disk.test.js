@@ -5,6 +5,7 @@ import { renameSong, selectSong } from '#core/songs/index.js'
 import { selectSaveError } from '#core/storage/index.js'
 import { retryFailedRenders, selectLastRenderError } from '#core/tuning/index.js'
 import { HEADER_BYTE_COUNT } from '#dev/audio/encode-wav.js'
+import { listFiles } from '#test/support/files.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import {
   attemptImport, createBackup, exportSong, getCurrentTake, importSong, openNewSong, openStudio, recordTake, restoreBackup,
@@ -15,7 +16,7 @@ import { readWav } from '#test/support/wav-file.js'
 
 import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
 import { holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup, writeMp3Beat } from './support/scenarios.js'
-import { getCachePath, getDocumentsPath, listFiles, readStoredSong } from './support/stored-files.js'
+import { getCachePath, getDocumentsPath, readStoredSong } from './support/stored-files.js'
 import { AUTOSAVE_LIMIT_MS, advanceTime } from './support/timers.js'
 
 const NO_SPACE_ERROR = { code: 'NO_SPACE', title: 'Not enough space' }

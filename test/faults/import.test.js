@@ -1,17 +1,16 @@
-import { rmSync, writeFileSync } from 'node:fs'
+import { rmSync } from 'node:fs'
 
 import { requestExport, selectExport } from '#core/exports/index.js'
 import { cancelImport, requestDemo, requestNewSong, selectImport, selectImportStatus } from '#core/importer/index.js'
 import { selectListedSongs } from '#core/songs/index.js'
-import { createTemporaryPath } from '#test/support/cleanup.js'
-import { createSilence } from '#test/support/signals.js'
+import { listFiles, writeTemporaryFile } from '#test/support/files.js'
+import { writeSilentWav } from '#test/support/silent-wav.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { attemptImport, importSong, openNewSong, startTake, stopTake, writeToneBeat } from '#test/support/user-actions.js'
-import { writeWav } from '#test/support/wav-file.js'
 
 import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
 import { holdEngineCall, launchWithTunedSong, listSongTitles } from './support/scenarios.js'
-import { getDocumentsPath, hashFile, listFiles } from './support/stored-files.js'
+import { getDocumentsPath, hashFile } from './support/stored-files.js'
 
 const openWithTruetake = (app, name) => app.phone.openFileWithApp({ uri: writeToneBeat(), name })
 const waitForSongCount = (app, songCount) => app.waitForState((state) => selectListedSongs(state).length === songCount)
@@ -43,17 +42,9 @@ test('a song plays after the picked file is deleted', async () => {
   await expectSongPlays(app, song)
 })
 
-function writeTextFile () {
-  const filePath = createTemporaryPath('notes.mp3')
-  writeFileSync(filePath, 'not audio')
-  return filePath
-}
-
-const writeLongBeat = () => writeWav([createSilence({ durationMs: 16 * 60000, sampleRate: 8000 })], { sampleRate: 8000 })
-
 test.each([
-  ['DECODE_FAILED', writeTextFile],
-  ['DURATION_LIMIT', writeLongBeat]
+  ['DECODE_FAILED', () => writeTemporaryFile('not audio')],
+  ['DURATION_LIMIT', () => writeSilentWav({ frameCount: 16 * 60 * 44100, sampleRate: 44100 })]
 ])('an import that fails with %s leaves no file', async (code, writeBeat) => {
   const app = await launchTestApp()
   expect((await attemptImport(app, { beatPath: writeBeat() })).error.code).toBe(code)

@@ -4,10 +4,11 @@ import { startStore } from '#core/store.js'
 import { createVirtualPhone } from '#dev/phone/virtual-phone.js'
 
 import { createTemporaryDirectory, registerCleanup } from './cleanup.js'
+import { IS_STRESS_RUN } from './stress-run.js'
 import { waitUntil } from './wait-until.js'
 
 // The stress run waits for files of several gigabytes.
-const STATE_TIMEOUT_MS = process.env.TRUETAKE_STRESS ? 600000 : 30000
+const STATE_TIMEOUT_MS = IS_STRESS_RUN ? 600000 : 30000
 
 export function createTestPhone (dataDirectory = createTemporaryDirectory()) {
   const phone = createVirtualPhone({ dataDirectory })

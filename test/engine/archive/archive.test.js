@@ -6,6 +6,7 @@ import { createTemporaryDirectory, createTemporaryPath } from '#test/support/cle
 import { cancelDuringWrite } from '#test/support/engine-faults.js'
 import { listFiles, writeTemporaryFile } from '#test/support/files.js'
 import { createNoise } from '#test/support/signals.js'
+import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { collectEvents, createTestEngine } from '#test/support/test-engine.js'
 
 const MANIFEST_JSON = '{"title":"ビート 🔥"}'
@@ -177,7 +178,7 @@ describe.each([
   })
 })
 
-if (process.env.TRUETAKE_STRESS) {
+if (IS_STRESS_RUN) {
   test.each([
     ['whose last entry passes 4 GB', [2.2e9, 2.2e9]],
     ['with an entry above 4 GB and one after it', [4.4e9, 1000]]

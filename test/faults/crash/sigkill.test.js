@@ -1,13 +1,14 @@
 import { selectSong } from '#core/songs/index.js'
 import { getEffectiveStartMs, listRecoveredTakes } from '#core/takes/index.js'
+import { listFiles } from '#test/support/files.js'
 import { createRandom } from '#test/support/signals.js'
+import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { readWav } from '#test/support/wav-file.js'
 
 import { expectConsistentLibrary, expectEverySongPlays } from '../support/assertions.js'
-import { IS_STRESS_RUN } from '../support/scale.js'
 import { addTunedSong, launchWithTunedSong, listSongTitles, saveBackup } from '../support/scenarios.js'
-import { getCachePath, getDocumentsPath, hashFile, hashFiles, listFiles } from '../support/stored-files.js'
+import { getCachePath, getDocumentsPath, hashFile, hashFiles } from '../support/stored-files.js'
 import { ACTIVITIES, LOOP_RANGE } from './activities.js'
 import { observeCrashPoints, pickCrashPoint } from './crash-points.js'
 import { runUntilKilled } from './run-until-killed.js'
@@ -77,7 +78,7 @@ test.each(CASES)('SIGKILL during $activityName loses nothing and leaves no stray
   const app = await launchTestApp(firstApp.phone)
 
   await expectConsistentLibrary(app)
-  expect(listFiles(getCachePath(app)).filter((path) => !path.startsWith('engine/') || path.endsWith('.partial'))).toEqual([])
+  expect(listFiles(getCachePath(app)).filter((path) => !path.startsWith(getCachePath(app, 'engine')) || path.endsWith('.partial'))).toEqual([])
   expect(hashFiles(getDocumentsPath(app, 'songs', earlierSong.id))).toEqual(earlierHashes)
   if (activityName !== 'purge') expect(hashFile(rawPath)).toBe(rawHash)
   OUTCOME_ASSERTIONS[activityName]({ app, song: app.select(selectSong, openSong.id), reports })

@@ -6,16 +6,18 @@ import { selectIsPlaying, selectIsSettling, startPlayback } from '#core/playback
 import { listSongFiles, selectDamagedSongs, selectListedSongs, selectSongsById } from '#core/songs/index.js'
 import { selectSaveError } from '#core/storage/index.js'
 import { createTemporaryPath } from '#test/support/cleanup.js'
+import { listFiles } from '#test/support/files.js'
 import { measurePeak } from '#test/support/measurements.js'
 import { collectEvents } from '#test/support/test-engine.js'
 import { FAST_CLOCK_SPEED, openStudio, waitUntilIdle } from '#test/support/user-actions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { readWav } from '#test/support/wav-file.js'
 
-import { getDocumentsPath, listFiles, readStoredSong } from './stored-files.js'
+import { getDocumentsPath, readStoredSong } from './stored-files.js'
 import { AUTOSAVE_LIMIT_MS, advanceTime, expireSnackbars } from './timers.js'
 
 const SETTLING_TIMEOUT_MS = 15000
+const SLOT_PATH_PATTERN = /\/(songs\/[^/]+\/song|settings\/calibrations)-[01]\.json$/
 
 // Retries `assertion` while background work, which no state announces, may still be running.
 async function retryAssertion (assertion) {
@@ -28,8 +30,8 @@ function expectStoreMatchesDisk (app) {
   const storedSongIds = existsSync(getDocumentsPath(app, 'songs')) ? readdirSync(getDocumentsPath(app, 'songs')) : []
   expect(Object.fromEntries(storedSongIds.map((songId) => [songId, readStoredSong(app, songId)]))).toEqual(JSON.parse(JSON.stringify(songsById)))
 
-  const listedPaths = Object.values(songsById).flatMap(listSongFiles)
-  const presentPaths = listFiles(getDocumentsPath(app)).filter((path) => !/^(songs\/[^/]+\/song|settings\/calibrations)-[01]\.json$/.test(path))
+  const listedPaths = Object.values(songsById).flatMap(listSongFiles).map((storedPath) => getDocumentsPath(app, storedPath))
+  const presentPaths = listFiles(getDocumentsPath(app)).filter((path) => !SLOT_PATH_PATTERN.test(path))
   expect({
     orphanPaths: presentPaths.filter((path) => !listedPaths.includes(path)),
     // A waveform is written when a view first asks for it.

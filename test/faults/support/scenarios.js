@@ -1,10 +1,10 @@
 // Starting points and steps that several fault tests share.
-import { execFileSync } from 'node:child_process'
 import { renameSync } from 'node:fs'
 
 import { requestUndo, selectVisibleSnackbars } from '#core/snackbar/index.js'
 import { selectListedSongs, selectOpenSong } from '#core/songs/index.js'
 import { createTemporaryPath } from '#test/support/cleanup.js'
+import { createWithFfmpeg } from '#test/support/encoded-audio.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { createBackup, openNewSong, recordTake, tuneTake, writeToneBeat } from '#test/support/user-actions.js'
 
@@ -14,9 +14,7 @@ export const listSongTitles = (app) => app.select(selectListedSongs).map(({ titl
 
 /** Returns the path of a stereo tone. Unlike a WAV beat, it plays from the engine's cache. */
 export function writeMp3Beat (durationMs) {
-  const beatPath = createTemporaryPath('beat.mp3')
-  execFileSync('ffmpeg', ['-loglevel', 'error', '-f', 'lavfi', '-i', `sine=110:duration=${durationMs}ms`, '-ac', '2', beatPath])
-  return beatPath
+  return createWithFfmpeg(['-f', 'lavfi', '-i', `sine=110:duration=${durationMs}ms`, '-ac', '2'], 'mp3')
 }
 
 /** Adds a song with one tuned take, and resolves with it, open and saved. */
@@ -51,22 +49,25 @@ export function tapUndo (app) {
 
 /**
  * Delays the start of the next call of an engine method, as a busy engine does.
- * Returns `{ request, release }`: a promise for the app's making the call, and a function that runs it to its end.
+ * Returns `{ request, release }`: a promise for the call's `{ args }`, and a function that runs it to its end.
  */
 export function holdEngineCall (app, method) {
   const { audioEngine } = app.services
   const callMethod = audioEngine[method]
+  let settleCall
+  const outcome = new Promise((resolve) => { settleCall = resolve })
   const request = new Promise((resolve) => {
     audioEngine[method] = (...args) => {
       audioEngine[method] = callMethod
-      return Object.assign(new Promise((_resolve) => resolve({ args, settleCall: _resolve })), { callId: 0 })
+      resolve({ args })
+      return Object.assign(outcome, { callId: 0 })
     }
   })
+
   async function release () {
-    const { args, settleCall } = await request
-    const engineCall = callMethod(...args)
-    settleCall(engineCall)
-    await Promise.allSettled([engineCall])
+    const { args } = await request
+    settleCall(callMethod(...args))
+    await Promise.allSettled([outcome])
     await app.phone.waitForFileOperations()
   }
   return { request, release }

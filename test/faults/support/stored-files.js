@@ -3,22 +3,18 @@ import { createHash } from 'node:crypto'
 import { readFileSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
+import { listFiles } from '#test/support/files.js'
+
 export const getDocumentsPath = (app, ...segments) => path.join(app.phone.dataDirectory, 'documents', ...segments)
 export const getCachePath = (app, ...segments) => path.join(app.phone.dataDirectory, 'cache', ...segments)
-
-/** Returns the sorted relative path of every file under `directory`. */
-export function listFiles (directory) {
-  const isFile = (relativePath) => statSync(path.join(directory, relativePath), { throwIfNoEntry: false })?.isFile()
-  return readdirSync(directory, { recursive: true }).filter(isFile).sort()
-}
 
 export function hashFile (filePath) {
   return createHash('sha256').update(readFileSync(filePath)).digest('hex')
 }
 
-/** Returns the hash of every file under `directory`, by relative path. */
+/** Returns the hash of every file under `directory`, by path. */
 export function hashFiles (directory) {
-  return Object.fromEntries(listFiles(directory).map((relativePath) => [relativePath, hashFile(path.join(directory, relativePath))]))
+  return Object.fromEntries(listFiles(directory).map((filePath) => [filePath, hashFile(filePath)]))
 }
 
 export function readJson (filePath) {
