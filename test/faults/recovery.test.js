@@ -97,6 +97,12 @@ test('loop passes that have no row yet become takes in their order, at the posit
   )
 })
 
+test('the last full pass of an interrupted loop is active', async () => {
+  const { app, song, take } = await launchWithInterruptedTake(encodeUnfinishedWav(600))
+  writeFileSync(getDocumentsPath(app, `${getPassPathPrefix(take.rawPath)}2.wav`), encodeUnfinishedWav(200))
+  expect((await relaunchTestApp(app)).select(selectSong, song.id).activeTakeId).toBe(take.id)
+})
+
 test('a raw file that no row lists becomes a recovered take', async () => {
   const { app, song } = await launchWithTunedSong()
   writeFileSync(getDocumentsPath(app, getRawPath(song.id, 'unlisted')), encodeUnfinishedWav(500))

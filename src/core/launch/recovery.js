@@ -3,11 +3,15 @@ import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { getPassPathPrefix, selectSong } from '#core/songs/index.js'
 import { removeObsoletePath, selectAbsolutePath } from '#core/storage/index.js'
-import { addTake, createPassTake, createTake, discardEmptyTake, finishTake, getTakeReference, markTakeMissing } from '#core/takes/index.js'
+import {
+  addTake, chooseLastFullPass, createPassTake, createTake, discardEmptyTake, finishTake, getTakeReference, markTakeMissing
+} from '#core/takes/index.js'
+
+const isLaterPassOf = (firstTake, rawPath) => rawPath.startsWith(getPassPathPrefix(firstTake.rawPath))
 
 // A loop pass can start while JavaScript is stalled, so its file may have no take yet.
 function createTakeForFile (song, rawPath) {
-  const firstTake = song.takes.find((take) => rawPath.startsWith(getPassPathPrefix(take.rawPath)))
+  const firstTake = song.takes.find((take) => isLaterPassOf(take, rawPath))
   return firstTake ? createPassTake(firstTake, rawPath) : createTake({ songId: song.id, rawPath })
 }
 
@@ -35,5 +39,9 @@ function * recoverTake (take) {
 export function * recoverInterruptedTakes (song, unlistedRawPaths) {
   for (const rawPath of unlistedRawPaths) yield put(addTake({ songId: song.id, take: createTakeForFile(song, rawPath) }))
   const { takes } = yield select(selectSong, song.id)
-  for (const take of takes.filter(({ frameCount }) => frameCount === 0)) yield call(recoverTake, take)
+  const interruptedTakes = takes.filter(({ frameCount }) => frameCount === 0)
+  for (const take of interruptedTakes) yield call(recoverTake, take)
+
+  const firstPass = takes.find((take) => interruptedTakes.some(({ rawPath }) => isLaterPassOf(take, rawPath)))
+  if (firstPass) yield call(chooseLastFullPass, [firstPass, ...takes.filter(({ rawPath }) => isLaterPassOf(firstPass, rawPath))])
 }

@@ -5,9 +5,7 @@ import { selectIsAppInBackground } from '#core/app/index.js'
 import { getFileName, getSongFilePath, selectSong } from '#core/songs/index.js'
 import { saveChanges, selectAbsolutePath } from '#core/storage/index.js'
 import { handleEngineEvents, waitForEngineEvent, waitForState } from '#core/support/effects.js'
-import {
-  activateWholeTake, addTake, createPassTake, discardEmptyTake, finishTake, getTakeReference, selectTake, setTakeSettings
-} from '#core/takes/index.js'
+import { addTake, chooseLastFullPass, createPassTake, discardEmptyTake, finishTake, getTakeReference } from '#core/takes/index.js'
 
 import { INITIAL_INPUT_STATUS, updateInputStatus } from './input-monitor.js'
 import { getPreRollCount } from './plan.js'
@@ -49,19 +47,6 @@ function * followPasses (takes) {
     takes.push(createPassTake(takes[0], getSongFilePath(takes[0].songId, getFileName(path))))
     yield call(beginPass, takes.at(-1))
   })
-}
-
-function * chooseLastFullPass (takes) {
-  const state = yield select()
-  const passTakes = takes.flatMap((take) => selectTake(state, getTakeReference(take)) ?? [])
-  // A singer often lets a pass go by in silence before reaching for Stop.
-  const chosenTake = passTakes.findLast((take) => take.frameCount >= passTakes[0].frameCount && take.hasSound !== false)
-  if (!chosenTake) return
-  yield put(activateWholeTake(getTakeReference(chosenTake)))
-  // Layers do not cover each other, so the other passes would all play at once.
-  for (const take of passTakes.filter((other) => other.isLayer && other !== chosenTake)) {
-    yield put(setTakeSettings({ ...getTakeReference(take), settings: { muted: true } }))
-  }
 }
 
 // The engine ends a running take by itself, but misses a departure that precedes `startRecording`.

@@ -1,5 +1,6 @@
 export * from './arrangement.js'
 export * from './create-take.js'
+export * from './loop-passes.js'
 export * from './rows.js'
 export * from './sagas.js'
 export * from './selectors.js'

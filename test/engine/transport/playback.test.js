@@ -13,7 +13,7 @@ import { SAMPLE_RATE, createBeatGraph, readSamples, startPlayback } from './tran
 
 const createSineGraph = () => createBeatGraph(createSine({ durationMs: 2000 }))
 
-test.each([1, 3])('equals the export to within 16-bit rounding, with %i panned takes, reverb and limiting', async (layerCount) => {
+test.each([1, 3, 8])('equals the export to within 16-bit rounding, with %i panned takes, reverb and limiting', async (layerCount) => {
   const graph = createLayeredGraph({ layerCount, durationMs: 500 })
   const { audioEngine, runToEnd, outputCapturePath } = await startPlayback(graph, { settings: { isCallbackSizeVaried: true } })
   await runToEnd()
