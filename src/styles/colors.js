@@ -27,6 +27,8 @@ export const colors = {
   panelCaptionText: '#959CA3',
   panelErrorText: '#FF6B61',
   panelOverlay: '#0C0E10CC',
+  // Invisible. On Android, a touch on a view without a background also reaches the gestures beneath it.
+  hitTestBackground: '#14171A01',
   loopRegion: '#F2F0EA0D',
   beatWaveform: '#B9B2A4',
   upcomingWaveform: '#67655F',

@@ -34,7 +34,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: MIN_TOUCH_SIZE - LANE_HEADER_HEIGHT,
     paddingLeft: spacing.sm,
-    paddingRight: spacing.xs
+    paddingRight: spacing.xs,
+    backgroundColor: colors.hitTestBackground
   }
 })
 

@@ -1,13 +1,14 @@
 // Draws the lanes on the UI thread. Playing, scrolling and zooming change shared values only, never React state.
-import { Canvas, Picture, useFont } from '@shopify/react-native-skia'
+import { useFont } from '@shopify/react-native-skia'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated'
+import { useDerivedValue } from 'react-native-reanimated'
 
 import { TIMELINE_FONT_SIZE } from '#styles/index.js'
 
 import fontAsset from '../../../../../assets/fonts/CommitMono-400Regular.otf'
 import { createTimelinePicture } from './drawing/timeline-picture.js'
+import { PictureCanvas } from './picture-canvas.js'
 import { usePitchCurves } from './use-pitch-curves.js'
 import { usePitchRange } from './use-pitch-range.js'
 import { useTimelineAccessibility } from './use-timeline-accessibility.js'
@@ -44,15 +45,11 @@ export function TimelineCanvas ({ scene, layout, playheadMs, onTakePress }) {
     pitchCurves: pitchCurves.get(),
     pitchRange: { lowCents: lowCents.get(), highCents: highCents.get() }
   }))
-  // A picture holds memory that the garbage collector cannot see.
-  useAnimatedReaction(() => picture.get(), (currentPicture, previousPicture) => {
-    if (previousPicture !== currentPicture) previousPicture?.dispose()
-  })
 
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.canvas} {...accessibilityProps}>
-        <Canvas style={styles.canvas}><Picture picture={picture} /></Canvas>
+        <PictureCanvas picture={picture} />
       </View>
     </GestureDetector>
   )

@@ -28,7 +28,8 @@ async function readSegmentCurve ({ audioEngine, documentsDirectory }, segment, p
   const sourceStartMs = Math.ceil((range.startMs - takeStartMs) / stepMs) * stepMs
   const sourceRange = { startMs: sourceStartMs, endMs: Math.max(sourceStartMs, range.endMs - takeStartMs), stepMs }
   const curve = await audioEngine.readPitchCurve(`${documentsDirectory}/${segment.take.tune.pitchCurvePath}`, sourceRange)
-  return { ...curve, startMs: takeStartMs + sourceStartMs, stepMs }
+  // A typed array reaches the UI thread in one copy, and a plain array in one native call for each number.
+  return { startMs: takeStartMs + sourceStartMs, stepMs, detectedCents: Float32Array.from(curve.detectedCents), tunedCents: Float32Array.from(curve.tunedCents) }
 }
 
 /** Returns a shared array of `{ startMs, stepMs, detectedCents, tunedCents }`, in song time. */

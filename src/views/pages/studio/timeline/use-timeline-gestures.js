@@ -1,5 +1,5 @@
 // Tap seeks or chooses a take, drag scrolls, sets the loop or trims, and pinch zooms.
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useCompetingGestures, usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler'
 import { cancelAnimation, clamp, useSharedValue, withDecay } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -16,9 +16,17 @@ export function useTimelineGestures ({ scene, layout, viewport, edits }) {
   const drag = useSharedValue(null)
   const draft = useSharedValue(null)
   const pinchAnchorMs = useSharedValue(0)
+  const [commitCount, setCommitCount] = useState(0)
 
   // The draft stays until the store's version of it arrives, so that nothing jumps back in between.
-  useEffect(() => { draft.set(null) }, [draft, scene])
+  // `commitCount` covers a drag that leaves `scene` unchanged.
+  useEffect(() => { draft.set(null) }, [draft, scene, commitCount])
+
+  function commitDrag (type, range) {
+    if (type === 'loop') setLoop(range)
+    else trimActiveTake(range)
+    setCommitCount((count) => count + 1)
+  }
 
   function describeTouch ({ x, y }) {
     'worklet'
@@ -50,6 +58,7 @@ export function useTimelineGestures ({ scene, layout, viewport, edits }) {
   })
 
   const panGesture = usePanGesture({
+    testID: 'timeline-pan',
     enabled: isEnabled,
     minDistance: DRAG_DISTANCE,
     maxPointers: 1,
@@ -58,20 +67,28 @@ export function useTimelineGestures ({ scene, layout, viewport, edits }) {
       drag.set(beginDrag(scene, layout, describeTouch(event)))
     },
     onUpdate: (event) => {
+      if (drag.get() === null) return
       if (drag.get().type === 'scroll') scrollWithFinger(event)
       else draft.set({ type: drag.get().type, range: getDraggedRange(drag.get(), describeTouch(event).timeMs) })
     },
     onDeactivate: (event) => {
+      if (drag.get() === null) return
       const { type } = drag.get()
       if (event.canceled) draft.set(null)
       else if (type === 'scroll') scrollWithMomentum(event)
-      else scheduleOnRN(type === 'loop' ? setLoop : trimActiveTake, getDraggedRange(drag.get(), describeTouch(event).timeMs))
+      else scheduleOnRN(commitDrag, type, getDraggedRange(drag.get(), describeTouch(event).timeMs))
     }
   })
 
   const pinchGesture = usePinchGesture({
+    testID: 'timeline-pinch',
     enabled: isEnabled,
-    onActivate: ({ focalX, focalY }) => pinchAnchorMs.set(describeTouch({ x: focalX, y: focalY }).timeMs),
+    onActivate: ({ focalX, focalY }) => {
+      // A second finger cancels the pan on Android only, so the pinch discards the drag itself.
+      drag.set(null)
+      draft.set(null)
+      pinchAnchorMs.set(describeTouch({ x: focalX, y: focalY }).timeMs)
+    },
     onUpdate: ({ scaleChange, focalX, numberOfPointers }) => {
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers >= 2) zoomBy(scaleChange, pinchAnchorMs.get(), focalX / layout.width)
