@@ -57,6 +57,13 @@ export async function pressControl (name, role = 'button') {
   await act(async () => fireEvent.press(control))
 }
 
+/** Presses the buttons with no render in between, as happens to taps that queue up behind a busy JavaScript thread. */
+export async function pressControlsInOneBatch (...names) {
+  const controls = []
+  for (const name of names) controls.push(await screen.findByRole('button', { name, disabled: false }))
+  await act(async () => controls.forEach((control) => fireEvent.press(control)))
+}
+
 /** Opens the Studio on a song that has `songFields`, by default with one untuned take. */
 export async function renderStudio (songFields = {}, services = createFakeServices()) {
   const app = await renderApp({ services, songs: [createSongFixture({ title: 'Night Drive', takes: [createTakeFixture()], ...songFields })] })

@@ -5,9 +5,9 @@ import { selectIsRawHeard } from '#core/playback/index.js'
 import { selectOpenSong } from '#core/songs/index.js'
 import { createTakeFixture } from '#test/support/song-fixtures.js'
 
-import { layOutTimeline, performAccessibilityAction, pressBack, pressControl, renderStudio } from './render-app.js'
+import { layOutTimeline, performAccessibilityAction, pressBack, pressControl, pressControlsInOneBatch, renderStudio } from './render-app.js'
 
-const getSlider = (name) => screen.getByRole('slider', { name })
+const getSlider = (name) => screen.getByRole('adjustable', { name })
 const getFirstTake = ({ store }) => selectOpenSong(store.getState()).takes[0]
 
 function slideToStep (name, stepIndex) {
@@ -31,6 +31,12 @@ describe('every sheet', () => {
   test('closes on Back without leaving the Studio', async () => {
     await pressBack(await openSheet('Mix'))
     expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen()
+  })
+
+  test('leaves Stop uncovered when its tap is queued behind Record', async () => {
+    await renderStudio()
+    await pressControlsInOneBatch('Record', 'Mix')
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen()
   })
 })
 

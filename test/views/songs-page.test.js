@@ -6,7 +6,7 @@ import { addDamagedSongs } from '#core/songs/index.js'
 import { createFakeAdService } from '#dev/phone/fake-ad-service.js'
 import { createSongFixture, createTakeFixture } from '#test/support/song-fixtures.js'
 
-import { createFakeServices, performAccessibilityAction, pressBack, pressControl, renderApp } from './render-app.js'
+import { createFakeServices, performAccessibilityAction, pressBack, pressControl, pressControlsInOneBatch, renderApp } from './render-app.js'
 
 const song = createSongFixture({ title: 'Night Drive', takes: [createTakeFixture({ number: 1 }), createTakeFixture({ number: 2 })] })
 
@@ -44,6 +44,13 @@ describe('list', () => {
     await performAccessibilityAction(screen.getByRole('button', { name: /^Night Drive/ }), 'delete')
     await pressControl('Undo')
     expect(screen.getByRole('button', { name: /^Night Drive/ })).toBeOnTheScreen()
+  })
+
+  test('opens a song once after a double tap', async () => {
+    await renderApp({ songs: [song] })
+    await pressControlsInOneBatch(/^Night Drive/, /^Night Drive/)
+    await pressControl('Back')
+    expect(screen.getByRole('heading', { name: 'Songs' })).toBeOnTheScreen()
   })
 
   test('leaves Back to the system on the first tab', async () => {

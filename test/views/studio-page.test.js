@@ -7,7 +7,7 @@ import { setSaveError } from '#core/storage/index.js'
 import { createTakeFixture } from '#test/support/song-fixtures.js'
 
 import {
-  createFakeServices, emitEngineEvent, layOutTimeline, performAccessibilityAction, pressBack, pressControl, renderStudio
+  createFakeServices, emitEngineEvent, layOutTimeline, performAccessibilityAction, pressBack, pressControl, pressControlsInOneBatch, renderStudio
 } from './render-app.js'
 
 async function startRecording (app, positionMs = 0) {
@@ -40,6 +40,13 @@ describe('header', () => {
     expect(screen.getByRole('heading', { name: 'Songs' })).toBeOnTheScreen()
   })
 
+  test.each(['Lyrics', 'Export'])('opens %s once after a double tap', async (buttonName) => {
+    await renderStudio()
+    await pressControlsInOneBatch(buttonName, buttonName)
+    await pressControl('Back')
+    expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen()
+  })
+
   test('stores the lyrics as they are typed', async () => {
     const { store } = await renderStudio()
     await pressControl('Lyrics')
@@ -51,7 +58,7 @@ describe('header', () => {
 describe('timeline', () => {
   async function performTimelineActions (...actionNames) {
     await layOutTimeline()
-    for (const actionName of actionNames) await performAccessibilityAction(screen.getByRole('slider', { name: 'Timeline' }), actionName)
+    for (const actionName of actionNames) await performAccessibilityAction(screen.getByRole('adjustable', { name: 'Timeline' }), actionName)
   }
 
   test('says what to do without takes', async () => {
@@ -69,7 +76,7 @@ describe('timeline', () => {
   test('seeks through an accessibility action', async () => {
     await renderStudio()
     await performTimelineActions('increment')
-    expect(screen.getByRole('slider', { name: 'Timeline' })).toHaveAccessibilityValue({ text: '0:01.0 of 1:00' })
+    expect(screen.getByRole('adjustable', { name: 'Timeline' })).toHaveAccessibilityValue({ text: '0:01.0 of 1:00' })
   })
 
   test('sets the loop through an accessibility action', async () => {

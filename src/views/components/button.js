@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
   inRow: { flex: 1, paddingHorizontal: spacing.xs },
   primary: { backgroundColor: colors.primaryAction, borderColor: colors.primaryAction },
   primaryPressed: { backgroundColor: colors.primaryActionPressed, borderColor: colors.primaryActionPressed },
+  label: { flexShrink: 1 },
   row: { flexDirection: 'row', gap: spacing.sm }
 })
 
@@ -37,7 +38,7 @@ export function Button ({ label, icon, variant = 'outline', isCompact, isInRow, 
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={TEXT_COLORS[variant]} />}
-      <ChromeText style={[textStyles.button, { color: TEXT_COLORS[variant] }]}>{label}</ChromeText>
+      <ChromeText style={[textStyles.button, styles.label, { color: TEXT_COLORS[variant] }]}>{label}</ChromeText>
     </Touchable>
   )
 }

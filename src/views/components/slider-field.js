@@ -1,6 +1,6 @@
 // A labelled slider. The platform's slider takes the touches; the track is drawn here so that it can fill from the centre.
 import Slider from '@react-native-community/slider'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { snapToRange } from '#core/limits.js'
 import { MIN_TOUCH_SIZE, colors, spacing, textStyles } from '#styles/index.js'
@@ -10,6 +10,8 @@ import { IconButton } from './icon-button.js'
 
 const TRACK_HEIGHT = 4
 const THUMB_SIZE = 20
+// How far the centre of the thumb stays from each end of Android's SeekBar.
+const SEEK_BAR_PADDING = 16
 // A screen reader crosses the whole range in about this many swipes.
 const ACCESSIBILITY_STEP_COUNT = 50
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
@@ -20,7 +22,11 @@ const styles = StyleSheet.create({
   textRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', pointerEvents: 'none' },
   // The touch area reaches under the text rows.
   sliderArea: { justifyContent: 'center', marginVertical: -6 },
-  slider: { height: MIN_TOUCH_SIZE },
+  slider: {
+    height: MIN_TOUCH_SIZE,
+    // This style goes to a wrapper. In a row, the SeekBar stretches to the wrapper's height instead of keeping its own.
+    ...Platform.select({ android: { flexDirection: 'row', marginHorizontal: THUMB_SIZE / 2 - SEEK_BAR_PADDING } })
+  },
   track: { position: 'absolute', left: 0, right: 0, height: TRACK_HEIGHT, backgroundColor: colors.controlOutline },
   fill: { position: 'absolute', height: TRACK_HEIGHT, backgroundColor: colors.bodyText },
   stepper: { borderWidth: 1, borderColor: colors.controlOutline }
@@ -50,7 +56,8 @@ export function SliderField ({ label, value, valueText, range, endLabels, isCent
       {hasSteppers && <IconButton icon='minus' size={18} label={`Decrease ${label}`} style={styles.stepper} onPress={() => selectStep(stepIndex - 1)} />}
       <View
         accessible
-        role='slider'
+        // iOS gives role='slider' no trait, so VoiceOver could not adjust it.
+        accessibilityRole='adjustable'
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -22,7 +22,8 @@ const styles = StyleSheet.create({
   caption: { color: colors.panelCaptionText },
   value: { color: colors.panelText },
   flaggedValue: { fontFamily: fonts.bold, color: colors.panelErrorText },
-  footnote: { flexDirection: 'row', alignItems: 'center', gap: 6 }
+  footnote: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footnoteText: { flexShrink: 1 }
 })
 
 export function ExportPreview () {
@@ -66,7 +67,7 @@ export function ExportReport ({ report: { record, file, overviewPeaks } }) {
       </View>
       <View style={styles.footnote}>
         <Icon name='check' size={16} color={colors.successText} />
-        <Text style={textStyles.caption}>Measured from the saved file</Text>
+        <Text style={[textStyles.caption, styles.footnoteText]}>Measured from the saved file</Text>
       </View>
       {isPeakFlagged && <Notice tone='error' title='The peak is above −1.0 dBFS' text='It may distort on some players. Lower the levels in Mix, or export a WAV.' />}
     </View>

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native'
-import { useNavigate } from 'react-router-native'
 
 import { PAGE_MARGIN, spacing, textStyles } from '#styles/index.js'
 import { ListRow } from '#views/components/list-row.js'
 import { PageHeader } from '#views/components/page-header.js'
 import { SnackbarStack } from '#views/components/snackbar-stack.js'
+import { usePushPage } from '#views/hooks/use-push-page.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { BackupSection } from './backup-section.js'
@@ -25,7 +25,7 @@ function Section ({ title, children }) {
 }
 
 export function SettingsPage () {
-  const navigate = useNavigate()
+  const pushPage = usePushPage()
   const { deviceInfo } = useServices()
   return (
     <>
@@ -40,7 +40,7 @@ export function SettingsPage () {
               Recording, tuning and mixing all happen on this phone. Nothing is uploaded, so create a backup before you change phones.
             </Text>
           </View>
-          <ListRow icon='file-document-outline' title='Open-source licences' subtitle={`Version ${deviceInfo.getAppVersion()}`} onPress={() => navigate('/licences')} />
+          <ListRow icon='file-document-outline' title='Open-source licences' subtitle={`Version ${deviceInfo.getAppVersion()}`} onPress={() => pushPage('/licences')} />
         </Section>
       </ScrollView>
       <SnackbarStack />

@@ -1,7 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { useDispatch } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { deleteSong } from '#core/deletion/index.js'
 import { isUndeleted } from '#core/songs/index.js'
@@ -11,6 +10,7 @@ import { Badge } from '#views/components/badge.js'
 import { Icon } from '#views/components/icon.js'
 import { WaveformBars } from '#views/components/waveform-bars.js'
 import { formatCount, formatRecoveredTakes, formatRelativeTime } from '#views/format.js'
+import { usePushPage } from '#views/hooks/use-push-page.js'
 
 import { SwipeToDelete } from './swipe-to-delete.js'
 
@@ -35,7 +35,7 @@ function TitleRow ({ title, children }) {
 
 export const SongRow = memo(function SongRow ({ song }) {
   const dispatch = useDispatch()
-  const navigate = useNavigate()
+  const pushPage = usePushPage()
   const takeCount = song.takes.filter(isUndeleted).length
   const summary = `${takeCount === 0 ? 'No takes' : formatCount(takeCount, 'take')} · ${formatRelativeTime(song.updatedAt)}`
   const recoveredTakes = listRecoveredTakes(song)
@@ -43,7 +43,7 @@ export const SongRow = memo(function SongRow ({ song }) {
   return (
     <SwipeToDelete
       label={[song.title, recoveryText, song.beat.originalName, summary].filter(Boolean).join(', ')}
-      onPress={() => navigate(`/songs/${song.id}`)}
+      onPress={() => pushPage(`/songs/${song.id}`)}
       onDelete={() => dispatch(deleteSong(song.id))}
     >
       <View style={styles.thumbnail}><WaveformBars peaks={song.beat.overviewPeaks} barCount={11} height={30} exponent={2} /></View>

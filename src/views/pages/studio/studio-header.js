@@ -15,6 +15,7 @@ import { Icon } from '#views/components/icon.js'
 import { HEADER_HEIGHT } from '#views/components/page-header.js'
 import { DIMMED_STYLE, Touchable } from '#views/components/touchable.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
+import { usePushPage } from '#views/hooks/use-push-page.js'
 import { useTextDraft } from '#views/hooks/use-text-draft.js'
 
 const styles = StyleSheet.create({
@@ -58,6 +59,7 @@ function TitleEditor ({ title, onDone }) {
 export function StudioHeader () {
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const pushPage = usePushPage()
   const title = useSelector((state) => selectOpenSong(state).title)
   const isRecording = useSelector(selectIsRecording)
   const [isEditingTitle, setIsEditingTitle] = useState(false)
@@ -65,7 +67,7 @@ export function StudioHeader () {
 
   function openExport () {
     dispatch(pausePlayback())
-    navigate('export')
+    pushPage('export')
   }
 
   if (isEditingTitle && isRecording) setIsEditingTitle(false)
@@ -77,7 +79,7 @@ export function StudioHeader () {
         <ChromeText style={styles.title}>{title}</ChromeText>
         <Icon name='pencil-outline' size={17} color={colors.captionText} />
       </Touchable>
-      <IconButton icon='text' label='Lyrics' disabled={isRecording} onPress={() => navigate('lyrics')} />
+      <IconButton icon='text' label='Lyrics' disabled={isRecording} onPress={() => pushPage('lyrics')} />
       <Button isCompact icon='export-variant' label='Export' disabled={isRecording} onPress={openExport} />
     </View>
   )

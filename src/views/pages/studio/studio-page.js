@@ -34,16 +34,20 @@ export function StudioPage () {
   // The name outlives `isOpen`, so that the sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState({ name: null, isOpen: false })
   const openSheet = (name) => setSheet({ name, isOpen: true })
+  const closeSheet = () => setSheet({ ...sheet, isOpen: false })
 
   function chooseTake (take) {
     dispatch(activateTake(getTakeReference(take)))
     openSheet('take')
   }
 
+  // A tap that was queued behind Record can open a sheet, which would cover Stop.
+  if (sheet.isOpen && isRecording) closeSheet()
   return (
     <>
       <Page>
-        <View aria-hidden={sheet.isOpen} style={styles.fill}>
+        {/* Otherwise `aria-hidden` would toggle view flattening, which detaches the canvas from its surface. */}
+        <View collapsable={false} aria-hidden={sheet.isOpen} style={styles.fill}>
           <StudioHeader />
           <View style={styles.panel}>
             {isRecording ? <RecordingBar /> : <TransportBar playheadMs={playheadMs} onTempoPress={() => openSheet('tempo')} />}
@@ -59,7 +63,7 @@ export function StudioPage () {
           <StudioControls onTunePress={() => openSheet('tune')} onMixPress={() => openSheet('mix')} />
         </View>
       </Page>
-      {sheet.name && <StudioSheets {...sheet} onTakePress={chooseTake} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheet.name && <StudioSheets {...sheet} onTakePress={chooseTake} onClose={closeSheet} />}
     </>
   )
 }

@@ -31,7 +31,8 @@ export function useTimelineAccessibility ({ scene, viewport, playheadMs, edits }
 
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives role='slider' no trait, so VoiceOver could not adjust it.
+    accessibilityRole: 'adjustable',
     'aria-label': 'Timeline',
     'aria-valuetext': `${formatClock(positionMs, 1)} of ${formatClock(songLengthMs)}`,
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
