@@ -25,6 +25,8 @@ function callWithPath (binaryDirectory, method, argument) {
   const script = `
     import { createHostEngine } from '#dev/engine/host-engine.js'
     const [cacheDirectory, method, argument] = JSON.parse(process.argv[1])
+    // A shell that stands in for ffmpeg crashes if it inherits the preloaded runtime of ThreadSanitizer.
+    delete process.env.LD_PRELOAD
     const audioEngine = createHostEngine({ cacheDirectory })
     const outcome = await audioEngine[method](argument).then((result) => ({ result }), ({ code, message }) => ({ code, message }))
     console.log(JSON.stringify(outcome))
@@ -36,7 +38,8 @@ function callWithPath (binaryDirectory, method, argument) {
 }
 
 function listFfmpegChildren () {
-  const lines = execFileSync('ps', ['-A', '-o', 'ppid=,comm='], { encoding: 'utf8' }).split('\n')
+  // ps deadlocks if it inherits the preloaded runtime of a sanitizer.
+  const lines = execFileSync('ps', ['-A', '-o', 'ppid=,comm='], { encoding: 'utf8', env: { PATH: process.env.PATH } }).split('\n')
   return lines.filter((line) => parseInt(line) === process.pid && /ffmpeg|ffprobe/.test(line))
 }
 

@@ -1,4 +1,5 @@
 import { truncateSync } from 'node:fs'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 import { createTemporaryPath } from '#test/support/cleanup.js'
 import { createLayeredGraph } from '#test/support/layered-graph.js'
@@ -63,8 +64,11 @@ test('keeps its timing through underruns', async () => {
     return await getDropoutCount() - previousCount
   }
   await waitUntil(async () => await countDropoutsInNext(400) > 0)
-  // These steps run far slower than real time, so the render thread catches up.
-  await waitUntil(async () => await countDropoutsInNext(1) === 0)
+  // Each step is longer than a callback and no faster than real time, so the render thread catches up.
+  await waitUntil(async () => {
+    await sleep(100)
+    return await countDropoutsInNext(100) === 0
+  })
   await audioEngine.pausePlayback()
 
   const [played, expected] = [outputCapturePath, graph.beat.path].map((path) => sliceMs(readSamples(path), clockMs - 1, clockMs))
