@@ -1,12 +1,13 @@
 // Calls the virtual phone in the preview's server.
-import { decode, encode } from '@msgpack/msgpack'
-
 import { createCodedError } from '#core/errors.js'
 import { createEventSource } from '#dev/phone/event-source.js'
+
+import { createBatchSender, decodeBatch } from './message-batches.js'
 
 /** `endpoint` is "app" or "controls". */
 export async function connectToPhone (endpoint) {
   const socket = new WebSocket(`ws://${location.host}/phone/${endpoint}`)
+  const sendMessage = createBatchSender(socket, queueMicrotask)
   const pendingRequests = new Map()
   const eventSources = {}
   let lastRequestId = 0
@@ -15,7 +16,7 @@ export async function connectToPhone (endpoint) {
 
   function callProcedure (serviceName, method, args) {
     const requestId = ++lastRequestId
-    socket.send(encode({ requestId, serviceName, method, args }))
+    sendMessage({ requestId, serviceName, method, args })
     return new Promise((resolve, reject) => pendingRequests.set(requestId, { resolve, reject }))
   }
 
@@ -33,9 +34,10 @@ export async function connectToPhone (endpoint) {
 
   socket.binaryType = 'arraybuffer'
   socket.addEventListener('message', ({ data }) => {
-    const message = decode(data)
-    if (message.requestId) settleRequest(message)
-    else getEventSource(message.serviceName).emitEvent(message.event)
+    for (const message of decodeBatch(data)) {
+      if (message.requestId) settleRequest(message)
+      else getEventSource(message.serviceName).emitEvent(message.event)
+    }
   })
   socket.addEventListener('close', () => document.getElementById('disconnected').showModal())
   await new Promise((resolve) => socket.addEventListener('open', resolve))

@@ -1,23 +1,24 @@
 // The two WebSockets of the preview: /phone/app for the app's services and /phone/controls for the panel beside it.
-import { decode, encode } from '@msgpack/msgpack'
 import { WebSocketServer } from 'ws'
+
+import { createBatchSender, decodeBatch } from '#dev/preview/message-batches.js'
 
 import { confineEnginePaths, startAppSession } from './app-session.js'
 
-function sendMessage (socket, message) {
-  socket.send(encode(message, { ignoreUndefined: true }))
-}
+/** `createProcedures(sendEvent)` returns, or resolves with, the methods of each service by its name. */
+function serveProcedures (socket, createProcedures) {
+  const sendMessage = createBatchSender(socket, setImmediate)
+  const procedures = createProcedures((serviceName, event) => sendMessage({ serviceName, event }))
 
-/** `procedures` maps a service name to its methods, and may be a promise. */
-function serveProcedures (socket, procedures) {
-  socket.on('message', async (data) => {
-    const { requestId, serviceName, method, args } = decode(data)
+  async function answerRequest ({ requestId, serviceName, method, args }) {
     try {
-      sendMessage(socket, { requestId, result: await (await procedures)[serviceName][method](...args) })
+      sendMessage({ requestId, result: await (await procedures)[serviceName][method](...args) })
     } catch ({ code, message }) {
-      sendMessage(socket, { requestId, error: { code, message } })
+      sendMessage({ requestId, error: { code, message } })
     }
-  })
+  }
+
+  socket.on('message', (data) => decodeBatch(data).forEach(answerRequest))
 }
 
 function createControlProcedures (phone) {
@@ -50,7 +51,7 @@ export function attachSockets (httpServer, phone) {
   function launchApp (socket) {
     appSocket?.close()
     appSocket = socket
-    serveProcedures(socket, startAppSession(phone, (serviceName, event) => sendMessage(socket, { serviceName, event })))
+    serveProcedures(socket, (sendEvent) => startAppSession(phone, sendEvent))
     socket.on('close', () => {
       if (appSocket === socket) phone.stopServices()
     })
@@ -58,7 +59,7 @@ export function attachSockets (httpServer, phone) {
 
   const handlers = {
     '/phone/app': launchApp,
-    '/phone/controls': (socket) => serveProcedures(socket, { phone: createControlProcedures(phone) })
+    '/phone/controls': (socket) => serveProcedures(socket, () => ({ phone: createControlProcedures(phone) }))
   }
 
   httpServer.on('upgrade', (request, socket, head) => {

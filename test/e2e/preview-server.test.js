@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 
-import { decode, encode } from '@msgpack/msgpack'
 import { WebSocket } from 'ws'
 
 import { PROJECT_DIRECTORY } from '#dev/engine/build-addon.js'
+import { decodeBatch, encodeBatch } from '#dev/preview/message-batches.js'
 import { startPreviewServer } from '#test/support/browser/preview-process.js'
 import { createTemporaryDirectory, detachCleanups, registerCleanup } from '#test/support/cleanup.js'
 import { writeToneBeat } from '#test/support/user-actions.js'
@@ -24,9 +24,9 @@ async function callProcedure ({ origin = ownOrigin, serviceName, method, args })
   const socket = new WebSocket(`${ownOrigin}/phone/app`, { origin })
   await once(socket, 'open')
   registerCleanup(() => socket.terminate())
-  socket.send(encode({ requestId: 1, serviceName, method, args }))
+  socket.send(encodeBatch([{ requestId: 1, serviceName, method, args }]))
   const [data] = await once(socket, 'message')
-  return decode(data)
+  return decodeBatch(data)[0]
 }
 
 test('listens on loopback only', () => {

@@ -1,6 +1,6 @@
 // Holds or changes the virtual phone's messages to the app, to show states that are brief or that the engine never produces.
 // A filter returns the message to deliver, or null to drop it.
-import { decode, encode } from '@msgpack/msgpack'
+import { decodeBatch, encodeBatch } from '#dev/preview/message-batches.js'
 
 /** Resolves with a function that sets the filter. The filter also gets the method that the message answers. */
 export async function installMessageFilter (page) {
@@ -9,17 +9,17 @@ export async function installMessageFilter (page) {
     const phoneSocket = appSocket.connectToServer()
     const methodsByRequestId = new Map()
     const methodsByCallId = new Map()
+    const getMethod = (message) => methodsByRequestId.get(message.requestId) ?? methodsByCallId.get(message.event?.payload?.callId)
     appSocket.onMessage((data) => {
-      const { requestId, method, args } = decode(data)
-      methodsByRequestId.set(requestId, method)
-      if (method === 'startCall') methodsByCallId.set(args[0], args[1])
+      for (const { requestId, method, args } of decodeBatch(data)) {
+        methodsByRequestId.set(requestId, method)
+        if (method === 'startCall') methodsByCallId.set(args[0], args[1])
+      }
       phoneSocket.send(data)
     })
     phoneSocket.onMessage((data) => {
-      const message = decode(data)
-      const method = methodsByRequestId.get(message.requestId) ?? methodsByCallId.get(message.event?.payload?.callId)
-      const filteredMessage = filterMessage ? filterMessage(message, method) : message
-      if (filteredMessage) appSocket.send(Buffer.from(encode(filteredMessage)))
+      const messages = decodeBatch(data).map((message) => filterMessage ? filterMessage(message, getMethod(message)) : message)
+      appSocket.send(Buffer.from(encodeBatch(messages.filter(Boolean))))
     })
   })
   return (newFilter) => { filterMessage = newFilter }

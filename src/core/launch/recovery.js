@@ -36,10 +36,16 @@ function * recoverTake (take) {
   }
 }
 
+const isInterrupted = (take) => take.frameCount === 0
+
+export function needsRecovery ({ song, unlistedRawPaths }) {
+  return unlistedRawPaths.length > 0 || song.takes.some(isInterrupted)
+}
+
 export function * recoverInterruptedTakes (song, unlistedRawPaths) {
   for (const rawPath of unlistedRawPaths) yield put(addTake({ songId: song.id, take: createTakeForFile(song, rawPath) }))
   const { takes } = yield select(selectSong, song.id)
-  const interruptedTakes = takes.filter(({ frameCount }) => frameCount === 0)
+  const interruptedTakes = takes.filter(isInterrupted)
   for (const take of interruptedTakes) yield call(recoverTake, take)
 
   const firstPass = takes.find((take) => interruptedTakes.some(({ rawPath }) => isLaterPassOf(take, rawPath)))

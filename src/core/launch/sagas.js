@@ -7,7 +7,7 @@ import { addDamagedSongs, addSongs, getFileName, isUndeleted } from '#core/songs
 import { CACHE_DIRECTORIES, emptyCacheDirectory, removeObsoletePath, setDocumentsDirectory } from '#core/storage/index.js'
 
 import { inspectSong, isDerivedFile, revertDeletions } from './inspect-song.js'
-import { recoverInterruptedTakes } from './recovery.js'
+import { needsRecovery, recoverInterruptedTakes } from './recovery.js'
 
 function * listAsDamaged (id, title, error) {
   yield put(addDamagedSongs([{ id, title, error: describeError(error) }]))
@@ -19,36 +19,34 @@ function * finishPurge (songId) {
   yield songRepository.purgeSong(songId).catch(() => {})
 }
 
-function * loadUnreadableSong ({ songId, fileNames, error }) {
+// An invalid slot is a later save that was cut off, and that save may have been an Undo.
+function revertUnconfirmedDeletions (entry) {
+  return entry.hasInvalidSlot ? { ...entry, song: revertDeletions(entry.song, entry.fileNames) } : entry
+}
+
+function canOpenSong ({ song, fileNames }) {
+  return song !== undefined && isUndeleted(song) && fileNames.includes(getFileName(song.beat.filePath))
+}
+
+function * handleUnopenableSong ({ songId, song, fileNames, error }) {
   // An engine call that outlives the purge of its song creates the directory again, for its output.
-  if (fileNames?.every(isDerivedFile)) yield call(finishPurge, songId)
+  const isPurgeDue = song ? !isUndeleted(song) : fileNames?.every(isDerivedFile)
+  if (isPurgeDue) yield call(finishPurge, songId)
+  else if (song) yield call(listAsDamaged, songId, song.title, createCodedError('FILE_NOT_FOUND', `${song.beat.filePath} does not exist`))
   else yield call(listAsDamaged, songId, 'Unreadable song', error)
 }
 
-function * addRepairedSong (storedSong, fileNames) {
-  const fileSystem = yield getContext('fileSystem')
-  const { song, obsoletePaths, unlistedRawPaths } = inspectSong(storedSong, fileNames)
-  for (const path of obsoletePaths) yield call(removeObsoletePath, fileSystem, `${fileSystem.documentsDirectory}/${path}`)
-  yield put(addSongs([song]))
-  yield call(recoverInterruptedTakes, song, unlistedRawPaths)
-}
-
-function * loadReadableSong ({ song: storedSong, fileNames, hasInvalidSlot }) {
-  // An invalid slot is a later save that was cut off, and that save may have been an Undo.
-  const song = hasInvalidSlot ? revertDeletions(storedSong, fileNames) : storedSong
-  if (!isUndeleted(song)) {
-    yield call(finishPurge, song.id)
-  } else if (fileNames.includes(getFileName(song.beat.filePath))) {
-    yield call(addRepairedSong, song, fileNames)
-  } else {
-    yield call(listAsDamaged, song.id, song.title, createCodedError('FILE_NOT_FOUND', `${song.beat.filePath} does not exist`))
-  }
-}
-
 function * loadSongs () {
+  const fileSystem = yield getContext('fileSystem')
   const songRepository = yield getContext('songRepository')
-  const entries = yield call(songRepository.readSongs)
-  yield all(entries.map((entry) => call(entry.error ? loadUnreadableSong : loadReadableSong, entry)))
+  const entries = (yield call(songRepository.readSongs)).map(revertUnconfirmedDeletions)
+  yield all(entries.filter((entry) => !canOpenSong(entry)).map((entry) => call(handleUnopenableSong, entry)))
+
+  const inspections = entries.filter(canOpenSong).map(({ song, fileNames }) => inspectSong(song, fileNames))
+  const obsoletePaths = inspections.flatMap((inspection) => inspection.obsoletePaths)
+  yield all(obsoletePaths.map((path) => call(removeObsoletePath, fileSystem, `${fileSystem.documentsDirectory}/${path}`)))
+  yield put(addSongs(inspections.map(({ song }) => song)))
+  for (const { song, unlistedRawPaths } of inspections.filter(needsRecovery)) yield call(recoverInterruptedTakes, song, unlistedRawPaths)
 }
 
 function * loadCalibrations () {

@@ -29,7 +29,8 @@ const slice = createSlice({
   initialState: { byId: {}, damagedById: {}, openSongId: null },
   reducers: {
     addSongs (state, { payload: songs }) {
-      for (const song of songs) state.byId[song.id] = song
+      // Immer does not walk into an object that is already frozen, which saves a pass over the whole library.
+      for (const song of songs) state.byId[song.id] = Object.freeze(song)
     },
     addDamagedSongs (state, { payload: damagedSongs }) {
       for (const song of damagedSongs) state.damagedById[song.id] = { ...song, deletedAt: null }

@@ -13,6 +13,9 @@ const MAX_PATH_LENGTH = 200
 const createRangeSchema = ({ min, max }) => z.number().min(min).max(max)
 const createLineSchema = (maxLength) => z.string().min(1).refine((text) => Array.from(text).length <= maxLength)
 const createPathSchema = (fileNamePattern) => z.string().max(MAX_PATH_LENGTH).refine((path) => fileNamePattern.test(getFileName(path)))
+// Several times faster than z.array for the hundreds of numbers that each song holds.
+const createSeriesSchema = ({ min, max }) =>
+  z.custom((values) => Array.isArray(values) && values.every((value) => typeof value === 'number' && value >= min && value <= max))
 const areUnique = (values) => new Set(values).size === values.length
 
 const id = z.uuid()
@@ -38,7 +41,7 @@ const beatSchema = z.object({
   originalName: z.string(),
   filePath: createPathSchema(FILE_NAME_PATTERNS.beat),
   waveformPath: createPathSchema(/^beat\.peaks$/),
-  overviewPeaks: z.array(fraction),
+  overviewPeaks: createSeriesSchema({ min: 0, max: 1 }),
   sampleRate,
   channels,
   frameCount: count,
@@ -46,7 +49,7 @@ const beatSchema = z.object({
   convertedFromRate: count.nullable(),
   analysis: z.object({
     bpm: z.number().min(1).max(1000).nullable(),
-    beatTimesMs: z.array(signedPositionMs),
+    beatTimesMs: createSeriesSchema({ min: -MAX_POSITION_MS, max: MAX_POSITION_MS }),
     keys: z.array(musicalKey.extend({ confidence: fraction }))
   }).nullable()
 })

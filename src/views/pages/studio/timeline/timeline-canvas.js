@@ -1,12 +1,8 @@
 // Draws the lanes on the UI thread. Playing, scrolling and zooming change shared values only, never React state.
-import { useFont } from '@shopify/react-native-skia'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useDerivedValue } from 'react-native-reanimated'
 
-import { TIMELINE_FONT_SIZE } from '#styles/index.js'
-
-import fontAsset from '../../../../../assets/fonts/CommitMono-400Regular.otf'
 import { createTimelinePicture } from './drawing/timeline-picture.js'
 import { PictureCanvas } from './picture-canvas.js'
 import { usePitchCurves } from './use-pitch-curves.js'
@@ -15,14 +11,12 @@ import { useTimelineAccessibility } from './use-timeline-accessibility.js'
 import { useTimelineEdits } from './use-timeline-edits.js'
 import { useTimelineGestures } from './use-timeline-gestures.js'
 import { useViewport } from './use-viewport.js'
-import { useLiveWaveform, useWaveforms } from './use-waveforms.js'
+import { useLiveWaveform } from './use-waveforms.js'
 
 const styles = StyleSheet.create({ canvas: { flex: 1 } })
 
-export function TimelineCanvas ({ scene, layout, playheadMs, onTakePress }) {
-  const font = useFont(fontAsset, TIMELINE_FONT_SIZE)
+export function TimelineCanvas ({ scene, layout, font, waveforms, playheadMs, onTakePress }) {
   const viewport = useViewport({ scene, layout, playheadMs })
-  const waveforms = useWaveforms()
   const liveWaveform = useLiveWaveform()
   const pitchCurves = usePitchCurves(viewport)
   const { lowCents, highCents } = usePitchRange(pitchCurves, viewport)

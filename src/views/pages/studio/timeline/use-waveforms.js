@@ -29,16 +29,25 @@ export function useWaveforms () {
 
   useEffect(() => {
     const requestedIds = requestedIdsRef.current
-    const storeWaveform = (id, waveform) => waveforms.modify((waveformsById) => {
-      'worklet'
-      return { ...waveformsById, [id]: waveform }
-    })
-    for (const { id, paths } of sources.filter((source) => !requestedIds.has(source.id))) {
+    const newSources = sources.filter(({ id }) => !requestedIds.has(id))
+    if (newSources.length === 0) return
+
+    async function readEntry ({ id, paths }) {
       requestedIds.add(id)
-      // After a failure the block is drawn empty, and the next change to the song tries again.
-      audioEngine.readWaveform(...paths.map((path) => `${documentsDirectory}/${path}`))
-        .then((waveform) => storeWaveform(id, waveform), () => requestedIds.delete(id))
+      try {
+        return [id, await audioEngine.readWaveform(...paths.map((path) => `${documentsDirectory}/${path}`))]
+      } catch {
+        // The block is drawn empty, and the next change to the song tries again.
+        requestedIds.delete(id)
+        return [id, null]
+      }
     }
+
+    // Stored together, so that the lanes are drawn once and not once for each take.
+    Promise.all(newSources.map(readEntry)).then((entries) => waveforms.modify((waveformsById) => {
+      'worklet'
+      return { ...waveformsById, ...Object.fromEntries(entries) }
+    }))
   }, [audioEngine, documentsDirectory, sources, waveforms])
 
   return waveforms
