@@ -48,10 +48,12 @@ export function createSongRepository (fileSystem) {
    * `fileNames` is null if the directory cannot be listed.
    */
   async function readSongs () {
-    await removeObsoletePath(fileSystem, stagingRoot)
-    await removeObsoletePath(fileSystem, purgeDirectory)
-    // Songs that cannot be moved yet wait for the next launch, and the others open.
-    await finishCommit().catch(() => {})
+    await Promise.all([
+      removeObsoletePath(fileSystem, stagingRoot),
+      removeObsoletePath(fileSystem, purgeDirectory),
+      // Songs that cannot be moved yet wait for the next launch, and the others open.
+      finishCommit().catch(() => {})
+    ])
     const entries = await fileSystem.listDirectory(resolvePath(SONGS_DIRECTORY))
     return Promise.all(entries.filter(({ isDirectory }) => isDirectory).map(({ name }) => readSong(name)))
   }

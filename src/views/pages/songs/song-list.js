@@ -7,6 +7,9 @@ import { PAGE_MARGIN, colors, spacing } from '#styles/index.js'
 import { OpenDemoButton } from './import-buttons.js'
 import { DamagedSongRow, SongRow, THUMBNAIL_SIZE } from './song-row.js'
 
+// One screenful on the tallest phones.
+const INITIAL_ROW_COUNT = 9
+
 const styles = StyleSheet.create({
   // The bottom padding lets the button scroll clear of a snackbar.
   footer: { padding: PAGE_MARGIN, paddingBottom: 72 },
@@ -27,6 +30,7 @@ export function SongList () {
     <FlatList
       data={[...damagedSongs, ...songs]}
       renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       ListFooterComponent={OpenDemoButton}
       ListFooterComponentStyle={styles.footer}

@@ -28,19 +28,22 @@ const styles = StyleSheet.create({
 /** Without `onPress`, a tap shows Delete too. */
 export function SwipeToDelete ({ label, onPress, onDelete, children }) {
   const { width } = useWindowDimensions()
+  // True whenever any of Delete shows. A closed row does not render it.
   const [isOpen, setIsOpen] = useState(false)
   const offset = useSharedValue(0)
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
-  const underlayStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }))
 
   function settleRow (shouldOpen) {
-    setIsOpen(shouldOpen)
-    offset.set(withTiming(shouldOpen ? -DELETE_BUTTON_WIDTH : 0, TIMING))
+    setIsOpen(true)
+    offset.set(withTiming(shouldOpen ? -DELETE_BUTTON_WIDTH : 0, TIMING, (isFinished) => {
+      if (isFinished) scheduleOnRN(setIsOpen, shouldOpen)
+    }))
   }
 
   const panGesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => scheduleOnRN(setIsOpen, true),
     onUpdate: ({ changeX }) => offset.set(Math.min(0, offset.get() + changeX)),
     onDeactivate: ({ canceled }) => {
       if (!canceled && offset.get() < -FULL_SWIPE_FRACTION * width) scheduleOnRN(onDelete)
@@ -50,12 +53,14 @@ export function SwipeToDelete ({ label, onPress, onDelete, children }) {
 
   return (
     <View style={styles.container}>
-      <Animated.View aria-hidden={!isOpen} style={[styles.underlay, underlayStyle]}>
-        <Touchable aria-label='Delete' style={styles.deleteButton} pressedStyle={DIMMED_STYLE} onPress={onDelete}>
-          <Icon name='trash-can-outline' color={colors.primaryActionText} />
-          <ChromeText style={[textStyles.caption, styles.deleteLabel]}>Delete</ChromeText>
-        </Touchable>
-      </Animated.View>
+      {isOpen && (
+        <View style={styles.underlay}>
+          <Touchable aria-label='Delete' style={styles.deleteButton} pressedStyle={DIMMED_STYLE} onPress={onDelete}>
+            <Icon name='trash-can-outline' color={colors.primaryActionText} />
+            <ChromeText style={[textStyles.caption, styles.deleteLabel]}>Delete</ChromeText>
+          </Touchable>
+        </View>
+      )}
       <GestureDetector gesture={panGesture} touchAction='pan-y'>
         <Animated.View style={rowStyle}>
           <Pressable

@@ -1,17 +1,14 @@
-import { useFont } from '@shopify/react-native-skia'
 import { useMemo, useState } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { TIMELINE_FONT_SIZE, colors, spacing, textStyles } from '#styles/index.js'
+import { colors, spacing, textStyles } from '#styles/index.js'
 import { ErrorBoundary } from '#views/components/error-boundary.js'
 
-import fontAsset from '../../../../../assets/fonts/CommitMono-400Regular.otf'
 import { LaneHeaders } from './lane-headers.js'
 import { BEAT_ONLY_HEIGHT, computeLaneLayout } from './lane-layout.js'
 import { selectScene } from './scene.js'
 import { TimelineCanvas } from './timeline-canvas.js'
-import { useWaveforms } from './use-waveforms.js'
 
 const styles = StyleSheet.create({
   timeline: { flex: 1 },
@@ -26,9 +23,6 @@ function renderFallback () {
 /** With `isBeatOnly`, the VOCAL and TUNE lanes give their room to the lyrics. */
 export function Timeline ({ playheadMs, isBeatOnly, onTakePress, onTakeListPress }) {
   const scene = useSelector(selectScene)
-  // Both start loading here, while the canvas still waits for its size.
-  const font = useFont(fontAsset, TIMELINE_FONT_SIZE)
-  const waveforms = useWaveforms()
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
   const layout = useMemo(
     () => ({ width, height, ...computeLaneLayout({ height, rowCount: scene.rowCount, isBeatOnly }) }),
@@ -36,14 +30,10 @@ export function Timeline ({ playheadMs, isBeatOnly, onTakePress, onTakeListPress
   )
   return (
     <View testID='timeline' style={isBeatOnly ? styles.beatOnlyTimeline : styles.timeline} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {width > 0 && (
-        <>
-          <ErrorBoundary renderFallback={renderFallback}>
-            <TimelineCanvas scene={scene} layout={layout} font={font} waveforms={waveforms} playheadMs={playheadMs} onTakePress={onTakePress} />
-          </ErrorBoundary>
-          <LaneHeaders layout={layout} isBeatOnly={isBeatOnly} onTakeListPress={onTakeListPress} />
-        </>
-      )}
+      <ErrorBoundary renderFallback={renderFallback}>
+        <TimelineCanvas scene={scene} layout={layout} playheadMs={playheadMs} onTakePress={onTakePress} />
+      </ErrorBoundary>
+      {width > 0 && <LaneHeaders layout={layout} isBeatOnly={isBeatOnly} onTakeListPress={onTakeListPress} />}
     </View>
   )
 }

@@ -47,10 +47,10 @@ export function drawPolylines (frame, polylines, styles) {
   builder.dispose()
 }
 
-/** `y` is the baseline. The font is null while it loads. */
+/** `y` is the baseline. */
 export function drawText (frame, color, text, { x, y }) {
   'worklet'
-  if (frame.font) frame.canvas.drawText(text, x, y, preparePaint(frame, color), frame.font)
+  frame.canvas.drawText(text, x, y, preparePaint(frame, color), frame.font)
 }
 
 export function drawClipped ({ canvas }, rect, drawContent) {
