@@ -3,12 +3,11 @@ import { rmSync } from 'node:fs'
 import { addCalibrations, selectCalibrations, selectRoute } from '#core/calibration/index.js'
 import { renameSong, selectSong, setLyrics } from '#core/songs/index.js'
 import { selectSaveError } from '#core/storage/index.js'
+import { launchWithTunedSong, listSongTitles } from '#test/support/scenarios.js'
+import { getDocumentsPath, hashFiles, readStoredSong } from '#test/support/stored-files.js'
 import { launchTestApp, leaveTestApp, relaunchTestApp } from '#test/support/test-app.js'
+import { AUTOSAVE_LIMIT_MS, advanceTime } from '#test/support/timers.js'
 import { importSong } from '#test/support/user-actions.js'
-
-import { launchWithTunedSong, listSongTitles } from './support/scenarios.js'
-import { getDocumentsPath, hashFiles, readStoredSong } from './support/stored-files.js'
-import { AUTOSAVE_LIMIT_MS, advanceTime } from './support/timers.js'
 
 async function launchWithSong () {
   const app = await launchTestApp()

@@ -4,12 +4,12 @@ import path from 'node:path'
 import { createManifestJson, listBackupFiles } from '#core/backup/index.js'
 import { createTemporaryDirectory } from '#test/support/cleanup.js'
 import { writeTemporaryFile } from '#test/support/files.js'
+import { addTunedSong, listSongTitles } from '#test/support/scenarios.js'
+import { getDocumentsPath, hashFiles } from '#test/support/stored-files.js'
 import { createTestPhone, launchTestApp } from '#test/support/test-app.js'
 import { restoreBackup } from '#test/support/user-actions.js'
 
 import { encodeZip } from './support/encode-zip.js'
-import { addTunedSong, listSongTitles } from './support/scenarios.js'
-import { getDocumentsPath, hashFiles } from './support/stored-files.js'
 
 function encodeBackup ({ manifest, files }) {
   return encodeZip({ 'manifest.json': Buffer.from(JSON.stringify(manifest)), ...files })

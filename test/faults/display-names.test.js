@@ -4,11 +4,10 @@ import path from 'node:path'
 import { saveFile, shareFile } from '#core/sharing/index.js'
 import { selectListedSongs } from '#core/songs/index.js'
 import { listFiles } from '#test/support/files.js'
+import { saveBackup } from '#test/support/scenarios.js'
+import { getCachePath, readJson } from '#test/support/stored-files.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { exportSong, openNewSong, recordTake, restoreBackup, writeToneBeat } from '#test/support/user-actions.js'
-
-import { saveBackup } from './support/scenarios.js'
-import { getCachePath, readJson } from './support/stored-files.js'
 
 const formatsDirectory = process.env.TRUETAKE_FORMATS_DIRECTORY
 

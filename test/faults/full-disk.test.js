@@ -6,7 +6,10 @@ import { selectSaveError } from '#core/storage/index.js'
 import { retryFailedRenders, selectLastRenderError } from '#core/tuning/index.js'
 import { HEADER_BYTE_COUNT } from '#dev/audio/encode-wav.js'
 import { listFiles } from '#test/support/files.js'
+import { holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup, writeMp3Beat } from '#test/support/scenarios.js'
+import { getCachePath, getDocumentsPath, readStoredSong } from '#test/support/stored-files.js'
 import { launchTestApp } from '#test/support/test-app.js'
+import { AUTOSAVE_LIMIT_MS, advanceTime } from '#test/support/timers.js'
 import {
   attemptImport, createBackup, exportSong, getCurrentTake, importSong, openNewSong, openStudio, recordTake, restoreBackup,
   startTake, tuneTake, waitUntilIdle
@@ -15,9 +18,6 @@ import { waitUntil } from '#test/support/wait-until.js'
 import { readWav } from '#test/support/wav-file.js'
 
 import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
-import { holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup, writeMp3Beat } from './support/scenarios.js'
-import { getCachePath, getDocumentsPath, readStoredSong } from './support/stored-files.js'
-import { AUTOSAVE_LIMIT_MS, advanceTime } from './support/timers.js'
 
 const NO_SPACE_ERROR = { code: 'NO_SPACE', title: 'Not enough space' }
 

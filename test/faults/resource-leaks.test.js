@@ -4,12 +4,11 @@ import { runInNewContext } from 'node:vm'
 
 import { seekPlayback, startPlayback } from '#core/playback/index.js'
 import { closeSong } from '#core/songs/index.js'
+import { writeMp3Beat } from '#test/support/scenarios.js'
 import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { openNewSong, openStudio, recordTake, tuneTake } from '#test/support/user-actions.js'
 import { waitUntil } from '#test/support/wait-until.js'
-
-import { writeMp3Beat } from './support/scenarios.js'
 
 const BEAT_DURATION_MS = IS_STRESS_RUN ? 15 * 60000 : 20000
 const PLAY_COUNT = IS_STRESS_RUN ? 50 : 10

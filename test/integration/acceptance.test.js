@@ -6,13 +6,13 @@ import { saveCalibration, selectCalibrations } from '#core/calibration/index.js'
 import { deleteSong, deleteTake } from '#core/deletion/index.js'
 import { renameSong, selectListedSongs, selectSongsById } from '#core/songs/index.js'
 import { getTakeReference } from '#core/takes/index.js'
-import { tapUndo } from '#test/faults/support/scenarios.js'
-import { hashFile } from '#test/faults/support/stored-files.js'
-import { advanceTime, expireSnackbars } from '#test/faults/support/timers.js'
 import { createTemporaryPath } from '#test/support/cleanup.js'
 import { sliceMs } from '#test/support/measurements.js'
 import { measurePitchCents } from '#test/support/pitch-meter.js'
+import { tapUndo } from '#test/support/scenarios.js'
+import { hashFile } from '#test/support/stored-files.js'
 import { launchTestApp } from '#test/support/test-app.js'
+import { advanceTime, expireSnackbars } from '#test/support/timers.js'
 import {
   attemptImport, createBackup, exportSong, getAbsolutePath, getCurrentTake, importSong, openDemo, openNewSong, openStudio, recordTake,
   restoreBackup, startTake, tuneTake, waitForTakeEnd, writeToneBeat

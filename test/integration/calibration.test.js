@@ -2,7 +2,7 @@ import {
   removeCalibration, resetCalibration, saveCalibration, selectCalibrationRun, selectCalibrations, selectIsCalibrating, selectRoute,
   selectRouteOffsetMs
 } from '#core/calibration/index.js'
-import { tapUndo } from '#test/faults/support/scenarios.js'
+import { tapUndo } from '#test/support/scenarios.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { getCurrentTake, recordTake } from '#test/support/user-actions.js'
 import { writeWav } from '#test/support/wav-file.js'

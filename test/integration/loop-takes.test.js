@@ -2,7 +2,7 @@ import { setIsLoopOn } from '#core/playback/index.js'
 import { setIsNextTakeLayer } from '#core/recording/index.js'
 import { selectOpenSongId } from '#core/songs/index.js'
 import { activateTake, getEffectiveStartMs, getTakeReference, selectActiveTake, selectTakes } from '#core/takes/index.js'
-import { readStoredSong } from '#test/faults/support/stored-files.js'
+import { readStoredSong } from '#test/support/stored-files.js'
 import { recordTake, startTake, stopTake } from '#test/support/user-actions.js'
 
 import { calibrateRoute } from './support/calibrating.js'

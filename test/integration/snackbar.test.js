@@ -1,8 +1,8 @@
 import { deleteSong } from '#core/deletion/index.js'
 import { requestUndo, selectVisibleSnackbars, showSnackbar } from '#core/snackbar/index.js'
-import { listSongTitles } from '#test/faults/support/scenarios.js'
-import { advanceTime } from '#test/faults/support/timers.js'
+import { listSongTitles } from '#test/support/scenarios.js'
 import { launchTestApp } from '#test/support/test-app.js'
+import { advanceTime } from '#test/support/timers.js'
 import { importSong } from '#test/support/user-actions.js'
 
 import { listMessages } from './support/studio.js'

@@ -1,8 +1,8 @@
 // Which take is heard after recording, tapping and trimming, measured in the export.
 import { setIsNextTakeLayer } from '#core/recording/index.js'
 import { activateTake, activateWholeTake, getTakeReference, getTrimmedRange, trimTake } from '#core/takes/index.js'
-import { hashFile } from '#test/faults/support/stored-files.js'
 import { measureMaxStep, sliceMs } from '#test/support/measurements.js'
+import { hashFile } from '#test/support/stored-files.js'
 import { getAbsolutePath, openNewSong, recordTake } from '#test/support/user-actions.js'
 
 import { BEAT_HZ, HIGH_HZ, LOW_HZ, MIDDLE_HZ, captureOutput, exportChannels, exportVocalTones, listTonesAt, measureToneAt } from './support/listening.js'

@@ -1,8 +1,10 @@
 // Saga building blocks that several domains share.
 import { buffers, eventChannel } from 'redux-saga'
-import { call, cancel, fork, getContext, put, select, take } from 'redux-saga/effects'
+import { call, cancel, delay, fork, getContext, put, select, take } from 'redux-saga/effects'
 
 import { createCodedError } from '#core/errors.js'
+
+const PROGRESS_INTERVAL_MS = 150
 
 /** Returns the result of `selector` as soon as it is truthy. */
 export function * waitForState (selector, ...selectorArgs) {
@@ -14,8 +16,8 @@ export function * waitForState (selector, ...selectorArgs) {
 }
 
 /** Runs `handleEvent` for each event, in order, until cancelled. `addListener` returns its own remover. */
-export function * handleEvents (addListener, handleEvent) {
-  const channel = eventChannel(addListener, buffers.expanding())
+export function * handleEvents (addListener, handleEvent, buffer = buffers.expanding()) {
+  const channel = eventChannel(addListener, buffer)
   try {
     while (true) yield call(handleEvent, yield take(channel))
   } finally {
@@ -39,6 +41,16 @@ export function * waitForEngineEvent (eventName) {
   }
 }
 
+// A fast call reports every percent within milliseconds, and rendering each would take longer than the call.
+function * forwardProgress (callId, createProgressAction) {
+  const audioEngine = yield getContext('audioEngine')
+  const addListener = (listener) => audioEngine.addListener('progress', (event) => event.callId === callId && listener(event.fraction))
+  yield call(handleEvents, addListener, function * (fraction) {
+    yield put(createProgressAction(fraction))
+    yield delay(PROGRESS_INTERVAL_MS)
+  }, buffers.sliding(1))
+}
+
 /**
  * Awaits a long engine call.
  * @param promise what the AudioEngine method returned
@@ -48,9 +60,7 @@ export function * waitForEngineEvent (eventName) {
  */
 export function * awaitEngineCall (promise, { createProgressAction, cancelEffect }) {
   const audioEngine = yield getContext('audioEngine')
-  const progressTask = yield fork(handleEngineEvents, 'progress', function * ({ callId, fraction }) {
-    if (createProgressAction && callId === promise.callId) yield put(createProgressAction(fraction))
-  })
+  const progressTask = yield fork(forwardProgress, promise.callId, createProgressAction)
   const cancellationTask = yield fork(function * () {
     yield cancelEffect
     audioEngine.cancelCall(promise.callId)

@@ -8,11 +8,10 @@ import { selectIsRecording, stopRecording } from '#core/recording/index.js'
 import { closeSong, renameSong, selectListedSongs, selectOpenSong, setLoopRange, setLyrics, setMixSettings, setTempo } from '#core/songs/index.js'
 import { DEFAULT_TUNE_SETTINGS, activateTake, getTakeReference, renameTake, selectTakes, setTakeSettings, trimTake } from '#core/takes/index.js'
 import { applyTune } from '#core/tuning/index.js'
+import { saveBackup, tapUndo } from '#test/support/scenarios.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
+import { UNDO_PERIOD_MS, advanceTime } from '#test/support/timers.js'
 import { exportSong, openNewSong, openStudio, restoreBackup, startTake, writeToneBeat } from '#test/support/user-actions.js'
-
-import { saveBackup, tapUndo } from '../support/scenarios.js'
-import { UNDO_PERIOD_MS, advanceTime } from '../support/timers.js'
 
 const MAX_BACKED_UP_SONG_COUNT = 3
 

@@ -8,13 +8,12 @@ import { selectSaveError } from '#core/storage/index.js'
 import { createTemporaryPath } from '#test/support/cleanup.js'
 import { listFiles } from '#test/support/files.js'
 import { measurePeak } from '#test/support/measurements.js'
+import { getDocumentsPath, readStoredSong } from '#test/support/stored-files.js'
 import { collectEvents } from '#test/support/test-engine.js'
+import { AUTOSAVE_LIMIT_MS, advanceTime, expireSnackbars } from '#test/support/timers.js'
 import { FAST_CLOCK_SPEED, openStudio, waitUntilIdle } from '#test/support/user-actions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { readWav } from '#test/support/wav-file.js'
-
-import { getDocumentsPath, readStoredSong } from './stored-files.js'
-import { AUTOSAVE_LIMIT_MS, advanceTime, expireSnackbars } from './timers.js'
 
 const SETTLING_TIMEOUT_MS = 15000
 const SLOT_PATH_PATTERN = /\/(songs\/[^/]+\/song|settings\/calibrations)-[01]\.json$/

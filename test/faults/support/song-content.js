@@ -1,4 +1,4 @@
-import { getDocumentsPath, hashFile } from './stored-files.js'
+import { getDocumentsPath, hashFile } from '#test/support/stored-files.js'
 
 const OMITTED_FIELD_NAMES = ['id', 'songId', 'beatId', 'takeId', 'waveformPath', 'lastExport']
 

@@ -1,6 +1,6 @@
+import { encodeWav } from '#dev/audio/encode-wav.js'
 import { pickFile, swipeSongRow, tapControl } from '#test/support/browser/touch.js'
 import { createSilence } from '#test/support/signals.js'
-import { encodeWav } from '#dev/audio/encode-wav.js'
 
 import { failRequest, holdEngineCall, holdRequest } from '../message-filters.js'
 

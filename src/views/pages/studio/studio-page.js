@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -25,21 +25,36 @@ const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden', backgroundColor: colors.panelBackground }
 })
 
-export function StudioPage () {
-  const dispatch = useDispatch()
+// Memoised, so that opening a sheet does not render the timeline again.
+const Panel = memo(function Panel ({ onSheetRequest, onTakePress }) {
   const playheadMs = usePlayhead()
   const isRecording = useSelector(selectIsRecording)
   const lyrics = useSelector((state) => selectOpenSong(state).lyrics.trim())
   const showsLyrics = isRecording && lyrics !== ''
+  return (
+    <>
+      {isRecording ? <RecordingBar /> : <TransportBar playheadMs={playheadMs} onTempoPress={() => onSheetRequest('tempo')} />}
+      <View style={!showsLyrics && styles.fill}>
+        <Timeline playheadMs={playheadMs} isBeatOnly={showsLyrics} onTakePress={onTakePress} onTakeListPress={() => onSheetRequest('takeList')} />
+        <PreparationStatus />
+        <PreRollCount />
+      </View>
+      {showsLyrics && <LyricsPrompter lyrics={lyrics} />}
+    </>
+  )
+})
+
+export function StudioPage () {
+  const dispatch = useDispatch()
+  const isRecording = useSelector(selectIsRecording)
   // The name outlives `isOpen`, so that the sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState({ name: null, isOpen: false })
-  const openSheet = (name) => setSheet({ name, isOpen: true })
+  const openSheet = useCallback((name) => setSheet({ name, isOpen: true }), [])
   const closeSheet = () => setSheet({ ...sheet, isOpen: false })
-
-  function chooseTake (take) {
+  const chooseTake = useCallback((take) => {
     dispatch(activateTake(getTakeReference(take)))
     openSheet('take')
-  }
+  }, [dispatch, openSheet])
 
   // A tap that was queued behind Record can open a sheet, which would cover Stop.
   if (sheet.isOpen && isRecording) closeSheet()
@@ -50,13 +65,7 @@ export function StudioPage () {
         <View collapsable={false} aria-hidden={sheet.isOpen} style={styles.fill}>
           <StudioHeader />
           <View style={styles.panel}>
-            {isRecording ? <RecordingBar /> : <TransportBar playheadMs={playheadMs} onTempoPress={() => openSheet('tempo')} />}
-            <View style={!showsLyrics && styles.fill}>
-              <Timeline playheadMs={playheadMs} isBeatOnly={showsLyrics} onTakePress={chooseTake} onTakeListPress={() => openSheet('takeList')} />
-              <PreparationStatus />
-              <PreRollCount />
-            </View>
-            {showsLyrics && <LyricsPrompter lyrics={lyrics} />}
+            <Panel onSheetRequest={openSheet} onTakePress={chooseTake} />
             {!sheet.isOpen && <SnackbarStack />}
           </View>
           <StudioNotice />

@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto'
 import { readFileSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { listFiles } from '#test/support/files.js'
+import { listFiles } from './files.js'
+
+import { listRelativePaths } from '#test/support/files.js'
 
 export const getDocumentsPath = (app, ...segments) => path.join(app.phone.dataDirectory, 'documents', ...segments)
 export const getCachePath = (app, ...segments) => path.join(app.phone.dataDirectory, 'cache', ...segments)
@@ -14,7 +16,7 @@ export function hashFile (filePath) {
 
 /** Returns the hash of every file under `directory`, by path. */
 export function hashFiles (directory) {
-  return Object.fromEntries(listFiles(directory).map((filePath) => [filePath, hashFile(filePath)]))
+  return Object.fromEntries(listRelativePaths(directory).map((filePath) => [filePath, hashFile(filePath)]))
 }
 
 export function readJson (filePath) {
