@@ -6,6 +6,7 @@ import { closeSong, getPitchCurvePath, selectListedSongs, selectSong } from '#co
 import { getTakeReference } from '#core/takes/index.js'
 import { applyTune } from '#core/tuning/index.js'
 import { listFiles } from '#test/support/files.js'
+import { expectConsistentLibrary, expectEverySongPlays } from '#test/support/library-assertions.js'
 import { addTunedSong, holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup } from '#test/support/scenarios.js'
 import { createTakeFixture } from '#test/support/song-fixtures.js'
 import { editJson, getDocumentsPath, hashFiles, listSongSlotPaths } from '#test/support/stored-files.js'
@@ -13,7 +14,6 @@ import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { createBackup, openStudio, recordTake, restoreBackup } from '#test/support/user-actions.js'
 
-import { expectConsistentLibrary, expectEverySongPlays } from './support/assertions.js'
 import { describeSongContent } from './support/song-content.js'
 
 const listIds = (song) => [song.id, song.beat.id, ...song.takes.map(({ id }) => id)]

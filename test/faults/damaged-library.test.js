@@ -4,12 +4,11 @@ import { addCalibrations, selectRoute } from '#core/calibration/index.js'
 import { deleteSong } from '#core/deletion/index.js'
 import { renameSong, selectDamagedSongs, selectSong } from '#core/songs/index.js'
 import { createTemporaryPath } from '#test/support/cleanup.js'
+import { expectConsistentLibrary, expectEverySongPlays, expectSongPlays } from '#test/support/library-assertions.js'
 import { addTunedSong, launchWithTunedSong, listSongTitles, saveBackup } from '#test/support/scenarios.js'
 import { editJson, getDocumentsPath, hashFiles, listSongSlotPaths, truncateToHalf } from '#test/support/stored-files.js'
 import { launchTestApp, leaveTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { getCurrentTake, restoreBackup } from '#test/support/user-actions.js'
-
-import { expectConsistentLibrary, expectEverySongPlays, expectSongPlays } from './support/assertions.js'
 
 const editSlots = (editFields) => (app, song) => listSongSlotPaths(app, song.id).forEach((slotPath) => editJson(slotPath, editFields))
 const upgradeFormat = (fields) => ({ ...fields, formatVersion: 2 })

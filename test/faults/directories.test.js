@@ -2,12 +2,11 @@
 import { cpSync, rmSync } from 'node:fs'
 
 import { createTemporaryPath } from '#test/support/cleanup.js'
+import { expectEverySongPlays } from '#test/support/library-assertions.js'
 import { addTunedSong, listSongTitles, writeMp3Beat } from '#test/support/scenarios.js'
 import { getCachePath, hashFile } from '#test/support/stored-files.js'
 import { createTestPhone, launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { exportSong, openNewSong, openStudio, tuneTake } from '#test/support/user-actions.js'
-
-import { expectEverySongPlays } from './support/assertions.js'
 
 async function moveDataDirectory ({ phone }) {
   const dataDirectory = createTemporaryPath('moved #1 100%')

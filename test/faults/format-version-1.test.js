@@ -5,13 +5,12 @@ import path from 'node:path'
 import { selectRouteOffsetMs } from '#core/calibration/index.js'
 import { selectListedSongs } from '#core/songs/index.js'
 import { PROJECT_DIRECTORY } from '#dev/engine/build-addon.js'
+import { expectConsistentLibrary, expectEverySongPlays } from '#test/support/library-assertions.js'
 import { measurePeak, sliceMs } from '#test/support/measurements.js'
 import { measurePitchCents } from '#test/support/pitch-meter.js'
 import { createTestPhone, launchTestApp } from '#test/support/test-app.js'
 import { exportSong, getAbsolutePath, openStudio, recordTake, restoreBackup } from '#test/support/user-actions.js'
 import { readWav } from '#test/support/wav-file.js'
-
-import { expectConsistentLibrary, expectEverySongPlays } from './support/assertions.js'
 
 const FIXTURE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'test/fixtures/format-1')
 

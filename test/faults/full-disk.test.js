@@ -6,6 +6,7 @@ import { selectSaveError } from '#core/storage/index.js'
 import { retryFailedRenders, selectLastRenderError } from '#core/tuning/index.js'
 import { HEADER_BYTE_COUNT } from '#dev/audio/encode-wav.js'
 import { listFiles } from '#test/support/files.js'
+import { expectConsistentLibrary, expectSongPlays } from '#test/support/library-assertions.js'
 import { holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup, writeMp3Beat } from '#test/support/scenarios.js'
 import { getCachePath, getDocumentsPath, readStoredSong } from '#test/support/stored-files.js'
 import { launchTestApp } from '#test/support/test-app.js'
@@ -16,8 +17,6 @@ import {
 } from '#test/support/user-actions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { readWav } from '#test/support/wav-file.js'
-
-import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
 
 const NO_SPACE_ERROR = { code: 'NO_SPACE', title: 'Not enough space' }
 

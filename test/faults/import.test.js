@@ -4,13 +4,12 @@ import { requestExport, selectExport } from '#core/exports/index.js'
 import { cancelImport, requestDemo, requestNewSong, selectImport, selectImportStatus } from '#core/importer/index.js'
 import { selectListedSongs } from '#core/songs/index.js'
 import { listFiles, writeTemporaryFile } from '#test/support/files.js'
+import { expectConsistentLibrary, expectSongPlays } from '#test/support/library-assertions.js'
 import { holdEngineCall, launchWithTunedSong, listSongTitles } from '#test/support/scenarios.js'
 import { writeSilentWav } from '#test/support/silent-wav.js'
 import { getDocumentsPath, hashFile } from '#test/support/stored-files.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { attemptImport, importSong, openNewSong, startTake, stopTake, writeToneBeat } from '#test/support/user-actions.js'
-
-import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
 
 const openWithTruetake = (app, name) => app.phone.openFileWithApp({ uri: writeToneBeat(), name })
 const waitForSongCount = (app, songCount) => app.waitForState((state) => selectListedSongs(state).length === songCount)

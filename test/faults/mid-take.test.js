@@ -1,12 +1,11 @@
 import { selectRecording, stopRecordingForBack } from '#core/recording/index.js'
+import { expectSongPlays } from '#test/support/library-assertions.js'
 import { sliceMs } from '#test/support/measurements.js'
 import { measurePitchCents } from '#test/support/pitch-meter.js'
 import { getDocumentsPath, readStoredSong } from '#test/support/stored-files.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { openNewSong, recordTake, startTake, waitForTakeEnd } from '#test/support/user-actions.js'
 import { readWav } from '#test/support/wav-file.js'
-
-import { expectSongPlays } from './support/assertions.js'
 
 const SUNG_MS = 1000
 const SUNG_CENTS = 6900

@@ -4,13 +4,12 @@ import { deleteSong, deleteTake } from '#core/deletion/index.js'
 import { requestUndo, selectVisibleSnackbars } from '#core/snackbar/index.js'
 import { selectDamagedSongs } from '#core/songs/index.js'
 import { getTakeReference } from '#core/takes/index.js'
+import { expectConsistentLibrary } from '#test/support/library-assertions.js'
 import { addTunedSong, launchWithTunedSong, listSongTitles, tapUndo } from '#test/support/scenarios.js'
 import { getDocumentsPath } from '#test/support/stored-files.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { AUTOSAVE_LIMIT_MS, UNDO_PERIOD_MS, advanceTime } from '#test/support/timers.js'
 import { getCurrentTake, openStudio, recordTake } from '#test/support/user-actions.js'
-
-import { expectConsistentLibrary } from './support/assertions.js'
 
 const hasRawFile = (app, take) => existsSync(getDocumentsPath(app, take.rawPath))
 

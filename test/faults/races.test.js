@@ -7,6 +7,7 @@ import { requestRecording, stopRecording } from '#core/recording/index.js'
 import { closeSong, selectOpenSong } from '#core/songs/index.js'
 import { DEFAULT_TUNE_SETTINGS, getTakeReference, selectTakes } from '#core/takes/index.js'
 import { applyTune } from '#core/tuning/index.js'
+import { expectConsistentLibrary } from '#test/support/library-assertions.js'
 import { holdEngineCall, launchWithTunedSong, listSongTitles, saveBackup, tapUndo } from '#test/support/scenarios.js'
 import { getDocumentsPath, hashFile } from '#test/support/stored-files.js'
 import { relaunchTestApp } from '#test/support/test-app.js'
@@ -15,8 +16,6 @@ import { expireSnackbars } from '#test/support/timers.js'
 import {
   FAST_CLOCK_SPEED, createBackup, exportSong, getCurrentTake, restoreBackup, startTake, stopTake, tuneTake, waitForTakeEnd, writeToneBeat
 } from '#test/support/user-actions.js'
-
-import { expectConsistentLibrary } from './support/assertions.js'
 
 function tapApply (app, take, strength) {
   app.dispatch(applyTune({ ...getTakeReference(take), settings: { ...DEFAULT_TUNE_SETTINGS, strength } }))

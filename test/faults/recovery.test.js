@@ -7,14 +7,13 @@ import { getPassPathPrefix, getRawPath, selectSong } from '#core/songs/index.js'
 import { acknowledgeRecoveredTakes, addTake, createTake, getTakeReference, listRecoveredTakes } from '#core/takes/index.js'
 import { applyTune, retryFailedRenders } from '#core/tuning/index.js'
 import { HEADER_BYTE_COUNT, encodeWav } from '#dev/audio/encode-wav.js'
+import { expectConsistentLibrary, expectSongPlays } from '#test/support/library-assertions.js'
 import { holdEngineCall, launchWithTunedSong } from '#test/support/scenarios.js'
 import { createSine } from '#test/support/signals.js'
 import { getDocumentsPath, readStoredSong } from '#test/support/stored-files.js'
 import { launchTestApp, leaveTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { getCurrentTake } from '#test/support/user-actions.js'
 import { readWav } from '#test/support/wav-file.js'
-
-import { expectConsistentLibrary, expectSongPlays } from './support/assertions.js'
 
 // The bytes of a recording whose header has not been finalised.
 function encodeUnfinishedWav (durationMs) {

@@ -2,6 +2,7 @@
 import { requestRecording, selectRecording } from '#core/recording/index.js'
 import { setLoopRange } from '#core/songs/index.js'
 import { selectTakes } from '#core/takes/index.js'
+import { expectConsistentLibrary } from '#test/support/library-assertions.js'
 import { measureMaxDifference, sliceMs } from '#test/support/measurements.js'
 import { concatenateSignals, createNoise, createSilence } from '#test/support/signals.js'
 import { getDocumentsPath } from '#test/support/stored-files.js'
@@ -9,8 +10,6 @@ import { launchTestApp } from '#test/support/test-app.js'
 import { waitForEvent } from '#test/support/test-engine.js'
 import { openNewSong, selectPreRollMs, stopTake } from '#test/support/user-actions.js'
 import { readWav, writeWav } from '#test/support/wav-file.js'
-
-import { expectConsistentLibrary } from './support/assertions.js'
 
 const STALL_MS = 3000
 const SUNG_MS = STALL_MS + 300

@@ -3,12 +3,12 @@ import { renameSync } from 'node:fs'
 
 import { requestUndo, selectVisibleSnackbars } from '#core/snackbar/index.js'
 import { selectListedSongs, selectOpenSong } from '#core/songs/index.js'
-import { createTemporaryPath } from '#test/support/cleanup.js'
-import { createWithFfmpeg } from '#test/support/encoded-audio.js'
-import { launchTestApp } from '#test/support/test-app.js'
-import { createBackup, openNewSong, recordTake, tuneTake, writeToneBeat } from '#test/support/user-actions.js'
 
-import { expectConsistentLibrary } from './assertions.js'
+import { createTemporaryPath } from './cleanup.js'
+import { createWithFfmpeg } from './encoded-audio.js'
+import { expectConsistentLibrary } from './library-assertions.js'
+import { launchTestApp } from './test-app.js'
+import { createBackup, openNewSong, recordTake, tuneTake, writeToneBeat } from './user-actions.js'
 
 export const listSongTitles = (app) => app.select(selectListedSongs).map(({ title }) => title).sort()
 

@@ -5,8 +5,6 @@ import path from 'node:path'
 
 import { listFiles } from './files.js'
 
-import { listRelativePaths } from '#test/support/files.js'
-
 export const getDocumentsPath = (app, ...segments) => path.join(app.phone.dataDirectory, 'documents', ...segments)
 export const getCachePath = (app, ...segments) => path.join(app.phone.dataDirectory, 'cache', ...segments)
 
@@ -16,7 +14,7 @@ export function hashFile (filePath) {
 
 /** Returns the hash of every file under `directory`, by path. */
 export function hashFiles (directory) {
-  return Object.fromEntries(listRelativePaths(directory).map((filePath) => [filePath, hashFile(filePath)]))
+  return Object.fromEntries(listFiles(directory).map((filePath) => [filePath, hashFile(filePath)]))
 }
 
 export function readJson (filePath) {

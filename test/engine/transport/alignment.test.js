@@ -6,8 +6,9 @@ import { writeWav } from '#test/support/wav-file.js'
 import { SAMPLE_RATE, createBeatGraph, createImpulse, readSamples, startTake, waitForRecordedMs } from './transport-support.js'
 
 const IMPULSE_MS = 1000
-// The virtual clock can run 5 s ahead of the recorder, so a correction is only certain after this long.
+// Leaves the recorder time to notice a fault and correct it before the impulse.
 const EARLY_START_MS = -9000
+const CLOCK_STEP_MS = 1000
 
 // Records a beat with one impulse from the output, starting at the song position startMs.
 async function startLoopbackTake (settings, { startMs = 0, playFromMs } = {}) {
@@ -17,6 +18,14 @@ async function startLoopbackTake (settings, { startMs = 0, playFromMs } = {}) {
     options: { graph, startMs, playFromMs, maxDurationMs: IMPULSE_MS + 400 - startMs }
   })
   return { ...take, startMs }
+}
+
+// Unlike a real clock, the fast virtual one can run many seconds ahead of the recorder and its corrections.
+async function advanceClockInSteps (take, endMs) {
+  for (let clockMs = CLOCK_STEP_MS; clockMs <= endMs; clockMs += CLOCK_STEP_MS) {
+    await advanceClock(take.audioEngine, clockMs)
+    await waitForRecordedMs(take, clockMs - CLOCK_STEP_MS)
+  }
 }
 
 async function measureLatenessMs ({ runToEnd, path, startMs }) {
@@ -70,11 +79,13 @@ test.each([
   await advanceClock(take.audioEngine, 500)
   await waitForRecordedMs(take, 500)
   for (const type of types) await take.audioEngine.injectDeviceFault({ type, durationMs })
+  await advanceClockInSteps(take, -EARLY_START_MS)
   expect(Math.abs(await measureLatenessMs(take))).toBeLessThan(1)
 })
 
 test.each([-250, 250])('stays within 4 ms over 30 s when the input clock is %i ppm off', async (inputClockErrorPpm) => {
-  const take = await startLoopbackTake({ inputClockErrorPpm, framesPerCallback: 1024 }, { startMs: -30000 })
+  const take = await startLoopbackTake({ inputClockErrorPpm, framesPerCallback: 1024, clockLimitMs: CLOCK_STEP_MS }, { startMs: -30000 })
+  await advanceClockInSteps(take, 30000)
   expect(Math.abs(await measureLatenessMs(take))).toBeLessThan(4)
 })
 

@@ -3,11 +3,11 @@ import fc from 'fast-check'
 import { selectUnexpectedError } from '#core/app/index.js'
 import { selectAllUsableTakes } from '#core/takes/index.js'
 import { runCleanups } from '#test/support/cleanup.js'
+import { expectConsistentLibrary } from '#test/support/library-assertions.js'
 import { getDocumentsPath, hashFile } from '#test/support/stored-files.js'
 import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 
-import { expectConsistentLibrary } from '../support/assertions.js'
 import { runStep, stepArbitrary } from './user-steps.js'
 
 const SEED = 20270109

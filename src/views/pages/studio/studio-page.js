@@ -26,8 +26,7 @@ const styles = StyleSheet.create({
 })
 
 // Memoised, so that opening a sheet does not render the timeline again.
-const Panel = memo(function Panel ({ onSheetRequest, onTakePress }) {
-  const playheadMs = usePlayhead()
+const Panel = memo(function Panel ({ playheadMs, onSheetRequest, onTakePress }) {
   const isRecording = useSelector(selectIsRecording)
   const lyrics = useSelector((state) => selectOpenSong(state).lyrics.trim())
   const showsLyrics = isRecording && lyrics !== ''
@@ -46,6 +45,7 @@ const Panel = memo(function Panel ({ onSheetRequest, onTakePress }) {
 
 export function StudioPage () {
   const dispatch = useDispatch()
+  const playheadMs = usePlayhead()
   const isRecording = useSelector(selectIsRecording)
   // The name outlives `isOpen`, so that the sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState({ name: null, isOpen: false })
@@ -65,7 +65,7 @@ export function StudioPage () {
         <View collapsable={false} aria-hidden={sheet.isOpen} style={styles.fill}>
           <StudioHeader />
           <View style={styles.panel}>
-            <Panel onSheetRequest={openSheet} onTakePress={chooseTake} />
+            <Panel playheadMs={playheadMs} onSheetRequest={openSheet} onTakePress={chooseTake} />
             {!sheet.isOpen && <SnackbarStack />}
           </View>
           <StudioNotice />
