@@ -23,7 +23,7 @@ async function startLoopbackTake (settings, { startMs = 0, playFromMs } = {}) {
 // Unlike a real clock, the fast virtual one can run many seconds ahead of the recorder and its corrections.
 async function advanceClockInSteps (take, endMs) {
   for (let clockMs = CLOCK_STEP_MS; clockMs <= endMs; clockMs += CLOCK_STEP_MS) {
-    await advanceClock(take.audioEngine, clockMs)
+    await take.audioEngine.configureVirtualDevice({ clockLimitMs: clockMs })
     await waitForRecordedMs(take, clockMs - CLOCK_STEP_MS)
   }
 }
