@@ -9,7 +9,7 @@
     <script type="module" src="./main.js"></script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="loading">Loading Truetake…<br>The first load also bundles its libraries.</p></div>
 
     <dialog id="interstitial">
       <p>Ad</p>

@@ -7,6 +7,7 @@
 html, body, #root { height: 100%; margin: 0; }
 body { background: #f6f4ef; color: #1e1d1a; font: 13px CommitMono-400Regular, monospace; }
 #root { display: flex; overflow: hidden; user-select: none; }
+.loading { margin: auto; text-align: center; line-height: 2; }
 
 /* A phone draws no focus ring around a text field. */
 #root input[type='text'], #root input:not([type]), #root textarea { outline: none; }

@@ -37,4 +37,4 @@ for (const control of Object.keys(handlers).map((name) => controls[name])) {
 }
 // The phone outlives a reload of this page, so it is reset to what the controls show.
 await Promise.all([controls.route, controls.freeSpace, controls.microphoneAllowed].map(applyControl))
-document.getElementById('root').append(workbench)
+document.getElementById('root').replaceChildren(workbench)

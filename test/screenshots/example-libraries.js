@@ -33,7 +33,7 @@ Leave it all behind us`
 const phrase = createSungPhrase(44100)
 
 /** Resolves with the path of a WAV that repeats the demo's beat. */
-export async function writeExampleBeat (audioEngine, loopCount) {
+async function writeExampleBeat (audioEngine, loopCount) {
   const paths = { beatPath: createTemporaryPath('beat.wav'), takePath: createTemporaryPath('take.wav') }
   await audioEngine.generateDemo(paths)
   const { channels: [samples], sampleRate } = readWav(paths.beatPath)

@@ -38,7 +38,7 @@ function readSequence (slotPath) {
 }
 
 /** Returns the absolute paths of the JSON files in `directory`, newest first and a truncated one last. */
-export function listSlotPaths (directory) {
+function listSlotPaths (directory) {
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.json'))
     .map((fileName) => path.join(directory, fileName))

@@ -46,7 +46,6 @@ const slice = createSlice({
   selectors: {
     selectRecording: (state) => state,
     selectIsRecording: (state) => state.phase !== 'idle',
-    selectRecordingTakeId: (state) => state.takeId,
     selectStopReason: (state) => state.stopReason
   }
 })
@@ -59,4 +58,4 @@ export const {
   prepareRecording, setRecordingTakeId, setPreRollCount, setInputProblem, stopRecording, stopRecordingForBack,
   stopRecordingForBackground, finishRecording, dismissRecordingNotice, setIsNextTakeLayer, setRecordableMs
 } = slice.actions
-export const { selectRecording, selectIsRecording, selectRecordingTakeId, selectStopReason } = slice.selectors
+export const { selectRecording, selectIsRecording, selectStopReason } = slice.selectors

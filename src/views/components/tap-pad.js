@@ -6,7 +6,7 @@ import { colors, spacing } from '#styles/index.js'
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }]
 
 const styles = StyleSheet.create({
-  pad: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg, backgroundColor: colors.panelBackground },
+  pad: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.sm, backgroundColor: colors.panelBackground },
   pressed: { backgroundColor: colors.panelGrid }
 })
 

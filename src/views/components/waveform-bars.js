@@ -13,9 +13,12 @@ const styles = StyleSheet.create({
   bar: { width: BAR_WIDTH, minHeight: BAR_WIDTH, backgroundColor: colors.beatWaveform }
 })
 
-/** Shows `barCount` evenly spaced values of `peaks`, with the highest at `height`. An `exponent` above 1 adds contrast. */
+const computeMean = (values) => values.reduce((sum, value) => sum + value / values.length, 0)
+
+/** Averages `peaks` into `barCount` bars, with the highest at `height`. An `exponent` above 1 adds contrast. */
 export const WaveformBars = memo(function WaveformBars ({ peaks, barCount, height, exponent = 1 }) {
-  const barPeaks = Array.from({ length: barCount }, (_, index) => peaks[Math.floor(index * peaks.length / barCount)] ?? 0)
+  const peaksPerBar = peaks.length / barCount
+  const barPeaks = Array.from({ length: barCount }, (_, index) => computeMean(peaks.slice(index * peaksPerBar, (index + 1) * peaksPerBar)))
   const fullScale = Math.max(MIN_FULL_SCALE, ...barPeaks)
   return (
     <View aria-hidden style={[styles.row, { height }]}>

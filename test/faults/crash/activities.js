@@ -15,7 +15,7 @@ const CLOCK_STEP_MS = 50
 export const LOOP_RANGE = { startMs: 200, endMs: 800 }
 
 /** Records up to `fastForwardMs` on a fast clock, and from there up to `durationMs` at the pace of a real one. */
-export async function recordInRealTime (app, { fastForwardMs, durationMs, report }) {
+async function recordInRealTime (app, { fastForwardMs, durationMs, report }) {
   await startTake(app, { durationMs: fastForwardMs, voice: createSine({ durationMs }) })
   const { clockMs } = await app.services.audioEngine.getVirtualDeviceStatus()
   for (let sungMs = fastForwardMs + CLOCK_STEP_MS; sungMs <= durationMs; sungMs += CLOCK_STEP_MS) {

@@ -16,7 +16,7 @@ export function tapPoint ({ page }, { x, y }) {
 }
 
 /** Moves one finger along each of `strokes`, `{ from, to }`, at the same time. */
-export async function moveFingers ({ session }, strokes, { restMs = REST_MS, isReleased = true } = {}) {
+async function moveFingers ({ session }, strokes, { restMs = REST_MS, isReleased = true } = {}) {
   const sendTouch = (type, fraction) => session.send('Input.dispatchTouchEvent', {
     type,
     touchPoints: strokes.map(({ from, to }, id) => ({ id, x: from.x + fraction * (to.x - from.x), y: from.y + fraction * (to.y - from.y) }))

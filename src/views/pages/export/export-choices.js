@@ -44,7 +44,7 @@ export function ExportChoices () {
       <OptionGroup label='Format'>
         <OptionRow>
           <ExportOption name='format' value='m4a' label='M4A' description='Small, for sharing' />
-          <ExportOption name='format' value='wav' label='WAV' description='16-bit, full quality' />
+          <ExportOption name='format' value='wav' label='WAV' description='16-bit, for editing' />
         </OptionRow>
       </OptionGroup>
       <OptionGroup label='Content'>

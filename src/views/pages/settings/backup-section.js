@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import {
   cancelBackup, requestBackup, requestLibrarySize, requestRestore, resetBackup, selectBackup, selectIsBackupRunning
 } from '#core/backup/index.js'
-import { getFileName, selectListedSongs } from '#core/songs/index.js'
+import { selectListedSongs } from '#core/songs/index.js'
 import { spacing } from '#styles/index.js'
 import { Button } from '#views/components/button.js'
 import { ListRow } from '#views/components/list-row.js'
@@ -28,7 +28,7 @@ function BackupStatus () {
     case 'created':
       return (
         <>
-          <Notice tone='success' title='Backup ready' text={`Keep ${getFileName(file.path)} somewhere off this phone.`} onDismiss={handleDismiss} />
+          <Notice tone='success' title='Backup ready' text='Keep it somewhere off this phone.' onDismiss={handleDismiss} />
           <SendFileButtons file={file} />
         </>
       )

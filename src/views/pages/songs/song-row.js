@@ -46,7 +46,7 @@ export const SongRow = memo(function SongRow ({ song }) {
       onPress={() => pushPage(`/songs/${song.id}`)}
       onDelete={() => dispatch(deleteSong(song.id))}
     >
-      <View style={styles.thumbnail}><WaveformBars peaks={song.beat.overviewPeaks} barCount={11} height={30} exponent={2} /></View>
+      <View style={styles.thumbnail}><WaveformBars peaks={song.beat.overviewPeaks} barCount={11} height={30} exponent={3} /></View>
       <View style={styles.text}>
         <TitleRow title={song.title}>
           {song.isDemo && <Badge label='Demo' />}
