@@ -8,12 +8,14 @@ namespace truetake {
 namespace {
 
 constexpr size_t kCopyBlockByteCount = 64 * 1024;
+// Noise substitution and intensity stereo serve low bit rates; at 192 kbps they only add error and peaks.
+constexpr const char* kEncoderOptions = "-c:a aac -aac_coder fast -aac_pns 0 -aac_is 0";
 
 std::string createCommandLine(AudioFormat format, int bitsPerSecond) {
   // With the sample rate as its time scale, the container declares the length to the frame.
   return joinText("ffmpeg -v error -xerror -f f32le -ar ", format.sampleRate, " -ac ", format.channelCount,
-                  " -i pipe:0 -c:a aac -b:a ", bitsPerSecond, " -movie_timescale ", format.sampleRate,
-                  " -f ipod -y file:/dev/stdout");
+                  " -i pipe:0 ", kEncoderOptions, " -b:a ", bitsPerSecond, " -movie_timescale ",
+                  format.sampleRate, " -f ipod -y file:/dev/stdout");
 }
 
 // ffmpeg writes to an unnamed file, which is then copied through File. So the virtual disk counts the

@@ -9,6 +9,8 @@ namespace truetake {
 namespace {
 
 constexpr int kBitsPerSecond = 192000;
+// Encoding raises the peaks of most music by less than this. Without it, every limited mix needs two passes.
+constexpr double kFirstPassHeadroomDb = 1;
 // For the second and the third pass, how much further than the measured excess the ceiling falls. Each
 // encoding overshoots differently, and the third is not checked, so its margin is wide.
 constexpr std::array kRetryMarginsDb = {0.7, 1.5};
@@ -33,6 +35,7 @@ double encodeMix(const MixGraph& graph, const std::string& path, const Platform&
 }  // namespace
 
 void exportM4a(MixGraph graph, const std::string& path, const Platform& platform, const Job& job) {
+  graph.ceilingDb -= kFirstPassHeadroomDb;
   Job remainingJob = job;
   for (const double marginDb : kRetryMarginsDb) {
     const double mixPeakDb =

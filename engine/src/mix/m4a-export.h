@@ -8,8 +8,8 @@
 
 namespace truetake {
 
-// AAC encoding raises peaks by up to 3 dB. If the decoded file exceeds the ceiling, the mix is limited
-// further and encoded again, three times at most.
+// AAC encoding raises peaks by up to 3 dB, so the mix is limited below the ceiling. If the decoded file
+// still exceeds it, the mix is limited further and encoded again, three times at most.
 void exportM4a(MixGraph graph, const std::string& path, const Platform& platform, const Job& job);
 
 }  // namespace truetake
