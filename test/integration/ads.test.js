@@ -6,7 +6,7 @@ import { openMicrophoneSettings } from '#core/recording/index.js'
 import { shareFile } from '#core/sharing/index.js'
 import { createFakeAdService } from '#dev/phone/fake-ad-service.js'
 import { holdEngineCall } from '#test/support/scenarios.js'
-import { launchTestApp } from '#test/support/test-app.js'
+import { launchTestApp, relaunchTestApp } from '#test/support/test-app.js'
 import { advanceTime } from '#test/support/timers.js'
 import { exportSong, recordTake, startTake, waitForTakeEnd } from '#test/support/user-actions.js'
 
@@ -65,6 +65,14 @@ describe('an interstitial', () => {
     await advanceTime(app, elapsedMs)
     await leaveAndReturn(app)
     expect(listInterstitials(app)).toHaveLength(expectedCount)
+  })
+
+  test('starts a gap that outlasts a relaunch', async () => {
+    const app = await launchTestApp()
+    await leaveAndReturn(app)
+    const relaunchedApp = await relaunchTestApp(app)
+    await leaveAndReturn(relaunchedApp)
+    expect(listInterstitials(relaunchedApp)).toEqual([])
   })
 
   test.each(['offline', 'refusing'])('that was not shown because the service is %s starts no gap', async (network) => {

@@ -1,20 +1,29 @@
-import { fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
+import { call, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
 
 import { matchAppState } from '#core/app/index.js'
 import { closeExportReport } from '#core/exports/index.js'
 
+import { readInterstitialTimeMs, writeInterstitialTimeMs } from './interstitial-time.js'
 import { selectCanShowInterstitial } from './policy.js'
 import { consumeReturnExemption, selectIsNextReturnExempt, selectLastInterstitialAtMs, setLastInterstitialTime } from './slice.js'
 
 // AdService shows only an interstitial that has already loaded, so a slow vendor never shows one late.
 function * offerInterstitial (reason) {
   const adService = yield getContext('adService')
-  if (!(yield select(selectCanShowInterstitial, Date.now())) || adService.isSuppressed()) return
+  const fileSystem = yield getContext('fileSystem')
+  const nowMs = Date.now()
+  if (!(yield select(selectCanShowInterstitial, nowMs)) || adService.isSuppressed()) return
   const previousTimeMs = yield select(selectLastInterstitialAtMs)
   // The gap starts now, so that no second request is made while this one is pending.
-  yield put(setLastInterstitialTime(Date.now()))
+  yield put(setLastInterstitialTime(nowMs))
   const isShown = yield adService.maybeShowInterstitial(reason).catch(() => false)
-  if (!isShown) yield put(setLastInterstitialTime(previousTimeMs))
+  if (isShown) yield call(writeInterstitialTimeMs, fileSystem, nowMs)
+  else yield put(setLastInterstitialTime(previousTimeMs))
+}
+
+export function * loadInterstitialTime () {
+  const fileSystem = yield getContext('fileSystem')
+  yield put(setLastInterstitialTime(yield call(readInterstitialTimeMs, fileSystem)))
 }
 
 export function * watchAds () {

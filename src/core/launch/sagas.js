@@ -1,6 +1,7 @@
 // Loads the library and finishes whatever the previous run left unfinished. No song keeps another from opening.
 import { all, call, getContext, put } from 'redux-saga/effects'
 
+import { loadInterstitialTime } from '#core/ads/index.js'
 import { addCalibrations, refreshRoute } from '#core/calibration/index.js'
 import { createCodedError, describeError } from '#core/errors.js'
 import { addDamagedSongs, addSongs, getFileName, isUndeleted } from '#core/songs/index.js'
@@ -60,6 +61,7 @@ export function * launchApp () {
   yield all([
     call(loadSongs),
     call(loadCalibrations),
+    call(loadInterstitialTime),
     call(refreshRoute),
     ...Object.values(CACHE_DIRECTORIES).map((name) => call(emptyCacheDirectory, name))
   ])
