@@ -4,10 +4,12 @@ import { runInNewContext } from 'node:vm'
 
 import { seekPlayback, startPlayback } from '#core/playback/index.js'
 import { closeSong } from '#core/songs/index.js'
+import { createLayeredGraph } from '#test/support/layered-graph.js'
 import { writeMp3Beat } from '#test/support/scenarios.js'
 import { IS_STRESS_RUN } from '#test/support/stress-run.js'
 import { launchTestApp } from '#test/support/test-app.js'
 import { openNewSong, openStudio, recordTake, tuneTake } from '#test/support/user-actions.js'
+import { advanceClock, createFastEngine } from '#test/support/virtual-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const BEAT_DURATION_MS = IS_STRESS_RUN ? 15 * 60000 : 20000
@@ -59,4 +61,13 @@ testOnLinux(`memory, threads and descriptors stay flat while a song is opened an
   expect(after.residentByteCount - before.residentByteCount).toBeLessThan(MAX_MEMORY_GROWTH_BYTE_COUNT)
   expect(after.threadCount).toBeLessThanOrEqual(before.threadCount)
   expect(after.descriptorCount).toBeLessThanOrEqual(before.descriptorCount)
+})
+
+testOnLinux('playing eight layers, 100 MB of audio, adds less than 64 MB', async () => {
+  const graph = createLayeredGraph({ layerCount: 8, durationMs: 120000 })
+  const audioEngine = await createFastEngine({ clockLimitMs: 200 })
+  const before = measureResources()
+  await audioEngine.mixPlay(graph)
+  await advanceClock(audioEngine, 119000)
+  expect(measureResources().residentByteCount - before.residentByteCount).toBeLessThan(64e6)
 })
