@@ -79,6 +79,7 @@ test('the view follows the playhead', async () => {
 
 test('a drag on a handle trims the take', async () => {
   await recordSignals(phone, createNote(440, 6000))
+  await waitUntil(async () => await readClockMs(phone) === 0)
   await dragFinger(phone, await getTakeRowPoint(phone, getInitialFraction(6000), ONLY_ROW), { deltaX: -97.5 })
   await tapPoint(phone, await getTakeRowPoint(phone, 0.25, ONLY_ROW))
   expect(await phone.page.getByText(/^Starts at/).textContent()).toContain('4.0 s long')

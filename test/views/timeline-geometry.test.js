@@ -65,6 +65,10 @@ describe('following the playhead', () => {
   test('jumps to a playhead outside the view', () => {
     expect(computeFollowingStartMs({ ...view, playheadMs: 60000, advanceMs: 60000 })).toBe(58600)
   })
+
+  test('jumps to a playhead that returns to 0:00, even if that is in view', () => {
+    expect(computeFollowingStartMs({ ...view, startMs: -500, playheadMs: 0, advanceMs: -6000 })).toBe(-1400)
+  })
 })
 
 describe('pitch range', () => {

@@ -20,7 +20,8 @@ const MAX_PLAYBACK_STEP_MS = 250
 export function computeFollowingStartMs ({ startMs, spanMs, playheadMs, advanceMs, activeLoop }) {
   'worklet'
   const endMs = startMs + spanMs
-  if (playheadMs < startMs || playheadMs > endMs) return playheadMs - (1 - FOLLOW_FRACTION) * spanMs / 2
+  // A return to 0:00 also restores the margin before the song, which a short scroll has only narrowed.
+  if (playheadMs === 0 || playheadMs < startMs || playheadMs > endMs) return playheadMs - (1 - FOLLOW_FRACTION) * spanMs / 2
   const isLoopInView = activeLoop !== null && activeLoop.endMs <= endMs && playheadMs <= activeLoop.endMs
   const isPlaying = advanceMs > 0 && advanceMs < MAX_PLAYBACK_STEP_MS
   if (isLoopInView || !isPlaying) return startMs
