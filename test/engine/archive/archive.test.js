@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { existsSync, readFileSync, readdirSync, statSync, truncateSync } from 'node:fs'
 import path from 'node:path'
 import { crc32 } from 'node:zlib'
@@ -70,6 +71,10 @@ describe('createArchive', () => {
   test('stores the checksum that zlib computes', async () => {
     const record = findRecord(readFileSync(await writeArchive()), 'songs/1/beat.mp3')
     expect(record.readUInt32LE(RECORD_OFFSETS.checksum)).toBe(crc32(CONTENTS['songs/1/beat.mp3']))
+  })
+
+  test('writes a zip that unzip extracts', async () => {
+    expect(execFileSync('unzip', ['-p', await writeArchive(), 'songs/1/take.wav'], { encoding: 'utf8' })).toBe('the last entry')
   })
 
   test.each([

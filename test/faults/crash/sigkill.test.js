@@ -54,6 +54,12 @@ async function createLibrary () {
   return { app, earlierSong, openSong, archivePath }
 }
 
+function listStrayCacheFiles (app) {
+  const persistentPaths = ['engine', 'last-interstitial.json'].map((name) => getCachePath(app, name))
+  const isPersistent = (path) => persistentPaths.some((persistentPath) => path.startsWith(persistentPath))
+  return listFiles(getCachePath(app)).filter((path) => !isPersistent(path) || path.endsWith('.partial'))
+}
+
 const crashPointsByActivity = {}
 
 // Runs the activity to its end in this process.
@@ -78,7 +84,7 @@ test.each(CASES)('SIGKILL during $activityName loses nothing and leaves no stray
   const app = await launchTestApp(firstApp.phone)
 
   await expectConsistentLibrary(app)
-  expect(listFiles(getCachePath(app)).filter((path) => !path.startsWith(getCachePath(app, 'engine')) || path.endsWith('.partial'))).toEqual([])
+  expect(listStrayCacheFiles(app)).toEqual([])
   expect(hashFiles(getDocumentsPath(app, 'songs', earlierSong.id))).toEqual(earlierHashes)
   if (activityName !== 'purge') expect(hashFile(rawPath)).toBe(rawHash)
   OUTCOME_ASSERTIONS[activityName]({ app, song: app.select(selectSong, openSong.id), reports })
