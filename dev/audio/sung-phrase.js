@@ -8,7 +8,7 @@ const MAX_HARMONIC_HZ = 5000
 const AMPLITUDE = 0.3
 
 // The resonances of an "ah" vowel.
-const FORMANTS = [{ centreHz: 730, widthHz: 130 }, { centreHz: 1150, widthHz: 160 }, { centreHz: 2700, widthHz: 260 }]
+const FORMANTS = [{ centerHz: 730, widthHz: 130 }, { centerHz: 1150, widthHz: 160 }, { centerHz: 2700, widthHz: 260 }]
 
 // A4 is 6900 cents, and a note without `cents` is a rest.
 const NOTES = [
@@ -28,7 +28,7 @@ const NOTES = [
 ]
 
 function getHarmonicAmplitude (frequencyHz, harmonicNumber) {
-  const resonance = FORMANTS.reduce((sum, { centreHz, widthHz }) => sum + 1 / (1 + ((frequencyHz - centreHz) / widthHz) ** 2), 0)
+  const resonance = FORMANTS.reduce((sum, { centerHz, widthHz }) => sum + 1 / (1 + ((frequencyHz - centerHz) / widthHz) ** 2), 0)
   return (0.8 + 2 * resonance) / harmonicNumber ** 1.3
 }
 

@@ -5,7 +5,7 @@ const PROGRESS_INTERVAL_MS = 5
 const FORMAT = { sampleRate: 44100, channels: 2, frameCount: 60 * 44100 }
 const TAKE_FRAME_COUNT = 5 * 44100
 
-const createSine = (length, centre, amplitude) => Array.from({ length }, (_, index) => centre + amplitude * Math.sin(index / 4))
+const createSine = (length, center, amplitude) => Array.from({ length }, (_, index) => center + amplitude * Math.sin(index / 4))
 
 // Each returns the result for the method's arguments. The other methods have no result.
 function createCannedResults () {

@@ -50,7 +50,7 @@ std::unique_ptr<AudioDecoder> openContainer(const File& file, Container containe
 }
 
 // Most files that get here are not audio, so a missing codec is not reported as the cause.
-std::unique_ptr<AudioDecoder> openUnrecognisedFile(const std::string& path, SystemCodec& systemCodec) {
+std::unique_ptr<AudioDecoder> openUnrecognizedFile(const std::string& path, SystemCodec& systemCodec) {
   try {
     return systemCodec.openDecoder(path);
   } catch (const EngineError& error) {
@@ -82,7 +82,7 @@ OpenedAudio openAudioFile(const std::string& path, SystemCodec& systemCodec, int
     audio.decoder = openMp3Decoder(path, threadCount);
     audio.extension = audio.decoder ? "mp3" : "bin";
   }
-  if (!audio.decoder) audio.decoder = openUnrecognisedFile(path, systemCodec);
+  if (!audio.decoder) audio.decoder = openUnrecognizedFile(path, systemCodec);
   checkFormat(path, audio.decoder->getFormat());
   return audio;
 }

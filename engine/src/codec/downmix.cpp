@@ -16,18 +16,18 @@ struct StereoGains {
 // The coefficients of ITU-R BS.775, except that the LFE channel is kept: it can hold a beat's whole bass.
 constexpr StereoGains kLeft = {1, 0};
 constexpr StereoGains kRight = {0, 1};
-constexpr StereoGains kCentre = {0.7071f, 0.7071f};
+constexpr StereoGains kCenter = {0.7071f, 0.7071f};
 constexpr StereoGains kLfe = {0.5f, 0.5f};
 constexpr StereoGains kLeftSurround = {0.7071f, 0};
 constexpr StereoGains kRightSurround = {0, 0.7071f};
-constexpr StereoGains kCentreSurround = {0.5f, 0.5f};
+constexpr StereoGains kCenterSurround = {0.5f, 0.5f};
 
 // Assumes the layout that FLAC defines for channelCount. Further channels alternate between the sides.
 std::vector<StereoGains> getChannelGains(size_t channelCount) {
   std::vector<StereoGains> gains = {kLeft, kRight};
-  if (channelCount != 4) gains.push_back(kCentre);
+  if (channelCount != 4) gains.push_back(kCenter);
   if (channelCount >= 6) gains.push_back(kLfe);
-  if (channelCount == 7) gains.push_back(kCentreSurround);
+  if (channelCount == 7) gains.push_back(kCenterSurround);
   for (size_t index = 0; gains.size() < channelCount; ++index) {
     gains.push_back(index % 2 == 0 ? kLeftSurround : kRightSurround);
   }

@@ -21,9 +21,9 @@ double computeSweep(double time, double startHz, double endHz, double timeConsta
 // Repeatable white noise through a band-pass filter.
 class BandNoise {
  public:
-  BandNoise(double centreHz, double quality)
-      : generator_(static_cast<unsigned>(centreHz)),
-        filter_({.frequencyHz = centreHz, .quality = quality, .bandGain = 1}, kDemoSampleRate) {}
+  BandNoise(double centerHz, double quality)
+      : generator_(static_cast<unsigned>(centerHz)),
+        filter_({.frequencyHz = centerHz, .quality = quality, .bandGain = 1}, kDemoSampleRate) {}
 
   double getNextSample() {
     auto sample = static_cast<float>(2.0 * generator_() / std::minstd_rand::max() - 1);

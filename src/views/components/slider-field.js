@@ -37,7 +37,7 @@ function getFillStyle (fraction, originFraction) {
 }
 
 /** `range` is one of RANGES. With `hasSteppers`, − and + buttons move the value by one step. */
-export function SliderField ({ label, value, valueText, range, endLabels, isCentred, hasSteppers, onChange }) {
+export function SliderField ({ label, value, valueText, range, endLabels, isCentered, hasSteppers, onChange }) {
   // The slider counts whole steps from 0, which avoids fractional steps and a negative minimum.
   const stepCount = Math.round((range.max - range.min) / range.step)
   const stepIndex = Math.round((value - range.min) / range.step)
@@ -70,7 +70,7 @@ export function SliderField ({ label, value, valueText, range, endLabels, isCent
         </View>
         <View aria-hidden style={styles.sliderArea}>
           <View style={styles.track} />
-          <View style={[styles.fill, getFillStyle(stepIndex / stepCount, isCentred ? 0.5 : 0)]} />
+          <View style={[styles.fill, getFillStyle(stepIndex / stepCount, isCentered ? 0.5 : 0)]} />
           <Slider
             style={styles.slider}
             value={stepIndex}

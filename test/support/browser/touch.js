@@ -34,9 +34,9 @@ export function dragFinger (phone, from, { deltaX = 0, deltaY = 0, ...options })
   return moveFingers(phone, [{ from, to: { x: from.x + deltaX, y: from.y + deltaY } }], options)
 }
 
-/** Moves two fingers from `fromGap` to `toGap` pixels apart, around `centre`. */
-export function pinchFingers (phone, centre, { fromGap, toGap }) {
-  const createStroke = (side) => ({ from: { ...centre, x: centre.x + side * fromGap / 2 }, to: { ...centre, x: centre.x + side * toGap / 2 } })
+/** Moves two fingers from `fromGap` to `toGap` pixels apart, around `center`. */
+export function pinchFingers (phone, center, { fromGap, toGap }) {
+  const createStroke = (side) => ({ from: { ...center, x: center.x + side * fromGap / 2 }, to: { ...center, x: center.x + side * toGap / 2 } })
   return moveFingers(phone, [-1, 1].map(createStroke))
 }
 

@@ -22,9 +22,9 @@ import { describeTake } from './take-description.js'
 const formatPan = (pan) => pan === 0 ? 'Centre' : `${formatPercent(Math.abs(pan))} ${pan < 0 ? 'left' : 'right'}`
 
 const SLIDERS = [
-  { name: 'nudgeMs', label: 'Nudge', formatValue: formatOffset, isCentred: true, hasSteppers: true, endLabels: ['Earlier', 'Later'] },
-  { name: 'gainDb', label: 'Level', formatValue: formatDb, isCentred: true },
-  { name: 'pan', label: 'Pan', formatValue: formatPan, isCentred: true }
+  { name: 'nudgeMs', label: 'Nudge', formatValue: formatOffset, isCentered: true, hasSteppers: true, endLabels: ['Earlier', 'Later'] },
+  { name: 'gainDb', label: 'Level', formatValue: formatDb, isCentered: true },
+  { name: 'pan', label: 'Pan', formatValue: formatPan, isCentered: true }
 ]
 
 const styles = StyleSheet.create({

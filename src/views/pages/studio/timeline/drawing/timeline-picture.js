@@ -28,7 +28,7 @@ function drawBeatLane (frame) {
     sourceStartMs: 0,
     startMs: 0,
     endMs: getWaveformDurationMs(waveform),
-    centreY: beat.top + LANE_HEADER_HEIGHT + height / 2,
+    centerY: beat.top + LANE_HEADER_HEIGHT + height / 2,
     height,
     // The coarsest level holds the beat's highest peak, which is drawn at full height.
     fullScale: Math.max(1, ...waveform.levels[waveform.levels.length - 1]),

@@ -36,7 +36,7 @@ function drawBlockWaveform (frame, block, rect) {
   const height = rect.height - topInset - 2
   drawWaveform(frame, waveform, {
     ...block,
-    centreY: rect.y + topInset + height / 2,
+    centerY: rect.y + topInset + height / 2,
     height,
     fullScale: 255,
     exponent: 0.4,

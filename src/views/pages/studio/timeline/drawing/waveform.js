@@ -25,7 +25,7 @@ export function getWaveformDurationMs ({ bucketMs, levels }) {
 }
 
 /**
- * Draws the part of `waveform` from `startMs` to `endMs` as bars around `centreY`.
+ * Draws the part of `waveform` from `startMs` to `endMs` as bars around `centerY`.
  * @param options.sourceStartMs the song position of the waveform's first bucket
  * @param options.fullScale the peak that is drawn at `height`
  * @param options.exponent below 1, it makes quiet audio taller
@@ -33,7 +33,7 @@ export function getWaveformDurationMs ({ bucketMs, levels }) {
  */
 export function drawWaveform (frame, waveform, options) {
   'worklet'
-  const { sourceStartMs, startMs, endMs, centreY, height, fullScale, exponent, brightColor, dimColor, isBright } = options
+  const { sourceStartMs, startMs, endMs, centerY, height, fullScale, exponent, brightColor, dimColor, isBright } = options
   const barMs = BAR_PITCH * frame.spanMs / frame.layout.width
   const level = chooseLevel(waveform, barMs)
   const brightPoints = []
@@ -44,10 +44,10 @@ export function drawWaveform (frame, waveform, options) {
   for (let barIndex = firstBarIndex; barIndex < endBarIndex; barIndex++) {
     const sourceMs = barIndex * barMs - sourceStartMs
     const halfHeight = Math.max(0.5, (findPeak(level, sourceMs, sourceMs + barMs) / fullScale) ** exponent * height / 2)
-    const centreMs = (barIndex + 0.5) * barMs
-    const x = convertTimeToX(frame, centreMs)
-    const points = isBright(centreMs) ? brightPoints : dimPoints
-    points.push({ x, y: centreY - halfHeight }, { x, y: centreY + halfHeight })
+    const centerMs = (barIndex + 0.5) * barMs
+    const x = convertTimeToX(frame, centerMs)
+    const points = isBright(centerMs) ? brightPoints : dimPoints
+    points.push({ x, y: centerY - halfHeight }, { x, y: centerY + halfHeight })
   }
   drawLines(frame, dimColor, BAR_WIDTH, dimPoints)
   drawLines(frame, brightColor, BAR_WIDTH, brightPoints)
