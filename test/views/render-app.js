@@ -22,6 +22,7 @@ export function createFakeServices () {
       documentsDirectory: '/documents',
       cacheDirectory: '/cache',
       ...Object.fromEntries(['writeText', 'hasPath', 'makeDirectory', 'movePath', 'removePath'].map((method) => [method, resolveWith()])),
+      readText: jest.fn((path) => Promise.reject(new Error(`${path} does not exist`))),
       listDirectory: resolveWith([]),
       getFreeByteCount: resolveWith(1e10)
     },
