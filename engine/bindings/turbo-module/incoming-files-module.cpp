@@ -3,6 +3,7 @@
 #include <ReactCommon/CxxTurboModuleUtils.h>
 #include <ReactCommon/TurboModule.h>
 
+#include <memory>
 #include <mutex>
 #include <utility>
 

@@ -1,5 +1,7 @@
 #include "ffmpeg-encoder.h"
 
+#include <vector>
+
 #include "ffmpeg-process.h"
 #include "support/engine-error.h"
 #include "support/file.h"

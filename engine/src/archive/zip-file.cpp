@@ -1,5 +1,7 @@
 #include "archive/zip-file.h"
 
+#include <cstdlib>
+
 #include "archive/archive-format.h"
 #include "archive/crc32.h"
 

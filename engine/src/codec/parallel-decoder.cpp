@@ -1,6 +1,7 @@
 #include "codec/parallel-decoder.h"
 
 #include <algorithm>
+#include <memory>
 #include <utility>
 
 namespace truetake {

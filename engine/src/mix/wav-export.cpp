@@ -1,5 +1,6 @@
 #include "mix/wav-export.h"
 
+#include <algorithm>
 #include <atomic>
 
 #include "codec/wav-writer.h"

@@ -1,5 +1,7 @@
 #include "support/key-lock.h"
 
+#include <chrono>
+
 namespace truetake {
 namespace {
 

@@ -1,5 +1,6 @@
 #include "tuning/analysis-cache.h"
 
+#include <algorithm>
 #include <string_view>
 
 #include "support/cache-files.h"

@@ -1,5 +1,7 @@
 #include "tuning/pitch-correction.h"
 
+#include <algorithm>
+
 #include "tuning/target-notes.h"
 #include "tuning/vibrato-band.h"
 #include "tuning/vibrato-center.h"

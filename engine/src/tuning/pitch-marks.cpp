@@ -1,6 +1,7 @@
 #include "tuning/pitch-marks.h"
 
 #include <algorithm>
+#include <utility>
 
 #include "dsp/low-band-reader.h"
 #include "tuning/cycle-meter.h"

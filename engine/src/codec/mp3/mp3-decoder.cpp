@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <array>
+#include <new>
 
 #include "codec/mp3/mp3-layout.h"
 #include "codec/mp3/mp3-packet-reader.h"
