@@ -15,7 +15,7 @@ constexpr double kOpenProgressShare = 0.05;
 Value exportMix(const Argument& options, EngineContext& context, const Job& job) {
   const bool isWav = options["format"].getChoiceIndex({"wav", "m4a"}) == 0;
   const bool hasBeat = options["content"].getChoiceIndex({"mix", "vocal"}) == 0;
-  const std::string& outputPath = options["outputPath"].getAbsolutePath();
+  const std::string outputPath = options["outputPath"].getAbsolutePath();
   const WakeLockGuard wakeLockGuard(*context.platform.wakeLock);
 
   MixGraph graph = parseMixGraph(options["graph"], context.pcmCache, job.createStage(0, kOpenProgressShare));

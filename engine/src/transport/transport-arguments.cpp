@@ -75,7 +75,7 @@ PlaybackPlan parsePlayClicksArguments(const Argument& arguments) {
 }
 
 TakePlans parseStartRecordingArguments(const Argument& arguments, PcmCache& pcmCache, const Job& job) {
-  const std::string& path = arguments.getElement(0, "path").getAbsolutePath();
+  const std::string path = arguments.getElement(0, "path").getAbsolutePath();
   const int sampleRate = parseSongSampleRate(arguments.getElement(1, "sampleRate"));
   const Argument options = arguments.getElement(2, "options");
   const auto parseFrames = [&](const char* name, double minimumMs, double maximumMs, double defaultMs) {
