@@ -7,7 +7,6 @@
 #include "analysis/tempo-estimator.h"
 #include "commands.h"
 #include "dsp/units.h"
-#include "support/engine-error.h"
 
 namespace truetake {
 namespace {
@@ -74,10 +73,7 @@ Command createAnalysisCommand(EngineContext& context, Value (*runAnalysis)(const
   return {CommandQueue::Batch, [&context, runAnalysis](const Argument& arguments, const Job& job) {
             const std::string path = arguments.getElement(0, "path").getAbsolutePath();
             const auto reader = context.pcmCache.openReader(path, job.createStage(0, kOpenProgressShare));
-            if (reader->getFormat().sampleRate < kMinSampleRate) {
-              throw EngineError(ErrorCode::InvalidArgument, "the sample rate of ", path, " is ",
-                                reader->getFormat().sampleRate, "; expected at least ", kMinSampleRate);
-            }
+            requireMinSampleRate(*reader, path, kMinSampleRate);
             return runAnalysis(
                 {*reader, arguments, context.platform.threadCount, job.createStage(kOpenProgressShare, 1)});
           }};

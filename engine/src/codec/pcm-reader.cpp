@@ -59,4 +59,11 @@ void PcmReader::readMonoFrames(int64_t startFrame, float* frames, size_t frameCo
   }
 }
 
+void requireMinSampleRate(const PcmReader& reader, const std::string& sourceName, int minSampleRate) {
+  const int sampleRate = reader.getFormat().sampleRate;
+  if (sampleRate >= minSampleRate) return;
+  throw EngineError(ErrorCode::InvalidArgument, "the sampleRate of ", sourceName, " is ", sampleRate,
+                    "; expected at least ", minSampleRate);
+}
+
 }  // namespace truetake

@@ -26,4 +26,7 @@ class PcmReader {
   WavLayout layout_;
 };
 
+// Throws InvalidArgument below minSampleRate. The message refers to `reader` as sourceName.
+void requireMinSampleRate(const PcmReader& reader, const std::string& sourceName, int minSampleRate);
+
 }  // namespace truetake

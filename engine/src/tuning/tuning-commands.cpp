@@ -44,11 +44,8 @@ AnalyzedTake loadTake(EngineContext& context, AnalysisCache& cache, const std::s
                       const std::string& rawPath, const Job& job) {
   AnalyzedTake take;
   take.reader = context.pcmCache.openReader(rawPath, job.createStage(0, kDecodeProgress));
+  requireMinSampleRate(*take.reader, "rawPath", kMinSampleRate);
   const int sampleRate = take.reader->getFormat().sampleRate;
-  if (sampleRate < kMinSampleRate) {
-    throw EngineError(ErrorCode::InvalidArgument, "the sampleRate of rawPath is ", sampleRate,
-                      "; expected at least ", kMinSampleRate);
-  }
   take.segments = cache.getSegments(takeId, rawPath, *take.reader, job.createStage(kDecodeProgress, 1));
   take.curve = createDetectedCurve(take.segments, countPitchFrames(take.reader->getFrameCount(), sampleRate));
   return take;
