@@ -3,8 +3,9 @@ import path from 'node:path'
 
 import { createLayeredGraph } from '#test/support/layered-graph.js'
 import { measureMaxDifference, sliceMs } from '#test/support/measurements.js'
-import { concatenateSignals, createSilence, createSine } from '#test/support/signals.js'
+import { concatenateSignals, createNoise, createSilence, createSine } from '#test/support/signals.js'
 import { collectEvents, createTestEngine, waitForEvent } from '#test/support/test-engine.js'
+import { writeWav } from '#test/support/wav-file.js'
 
 import { createBeatGraph, readSamples, startPlayback } from '../transport/transport-support.js'
 import { INT16_STEP, createExportOptions, createSegment, createVocalGraph, exportGraph, renderGraph } from './mix-support.js'
@@ -86,6 +87,20 @@ describe('the decoded peak of an M4A', () => {
     const peakDb = await measureDecodedPeakDb(createBeatGraph(samples))
     expect(peakDb).toBeLessThanOrEqual(-1)
     expect(peakDb).toBeGreaterThan(-6)
+  })
+
+  // Its spectrum is too wide to encode exactly, and its constant envelope leaves the error no headroom.
+  function createNoiseModulatedTone (seed) {
+    let phaseRadians = 0
+    return createNoise({ durationMs: 1000, amplitude: 0.6, seed }).map((noiseSample) => {
+      phaseRadians += 1 + noiseSample
+      return Math.sin(phaseRadians)
+    })
+  }
+
+  test('is at most −1 dBFS for a mix that needs a second pass', async () => {
+    const beat = { path: writeWav([1, 2].map(createNoiseModulatedTone)), gainDb: 0 }
+    expect(await measureDecodedPeakDb({ sampleRate: 44100, beat })).toBeLessThanOrEqual(-1)
   })
 
   test('is that of the mix if the mix is quiet', async () => {
